@@ -1,0 +1,4 @@
+export interface AppConfig {
+  /** Origin of the NoiseDocket server, without a trailing slash. */
+  apiBaseUrl: string;
+}

@@ -1,0 +1,3 @@
+export function CommunitySettingsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LimitProfilesScreen() {
+  return null;
+}

@@ -1,0 +1,6 @@
+/** Unencrypted: holds only non-secret settings and cached map cells. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import {createReducer} from '@reduxjs/toolkit';
+
+export const noiseMapReducer = createReducer({}, builder => builder);

@@ -1,0 +1,3 @@
+import {createReducer} from '@reduxjs/toolkit';
+
+export const sessionDetailReducer = createReducer({}, builder => builder);
