@@ -1,0 +1,45 @@
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** A cell's height in degrees of latitude: about 100 m. */
+export const CELL_SIZE_DEG = 0.0009;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+const MIN_ROW = -100_000;
+const MAX_ROW = 99_999;
+const CELL_ID_PATTERN = /^(0|-?[1-9]\d{0,5}):(0|-?[1-9]\d{0,5})$/;
+
+export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
+
+/** Rounds to about 1 cm. */
+export const roundCoordinate = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
+
+export const computeRow = (lat: number): number => clamp(Math.floor(lat / CELL_SIZE_DEG), MIN_ROW, MAX_ROW);
+
+const getRowCentreLat = (row: number): number => (row + 0.5) * CELL_SIZE_DEG;
+
+// Uses the row's centre latitude: with the raw latitude, cells shear by hundreds of metres far from Greenwich.
+const getRowScale = (row: number): number => Math.cos(getRowCentreLat(row) * RADIANS_PER_DEGREE);
+
+const computeColumn = (row: number, lon: number): number => Math.floor((lon / CELL_SIZE_DEG) * getRowScale(row));
+
+export function computeCellId({lat, lon}: Coordinates): string {
+  const row = computeRow(lat);
+  return `${row}:${computeColumn(row, lon)}`;
+}
+
+/** True for the canonical ID of a cell that contains a valid position. */
+export function isValidCellId(cellId: string): boolean {
+  if (!CELL_ID_PATTERN.test(cellId)) return false;
+  const [row, column] = cellId.split(':').map(Number);
+  return row >= MIN_ROW && row <= MAX_ROW && column >= computeColumn(row, -180) && column <= computeColumn(row, 180);
+}
+
+export function getCellCentre(cellId: string): Coordinates {
+  const [row, column] = cellId.split(':').map(Number);
+  // The antimeridian truncates the first and last cell of each row.
+  const lon = clamp(((column + 0.5) * CELL_SIZE_DEG) / getRowScale(row), -180, 180);
+  return {lat: roundCoordinate(getRowCentreLat(row)), lon: roundCoordinate(lon)};
+}
