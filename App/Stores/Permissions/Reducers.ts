@@ -1,3 +1,10 @@
 import {createReducer} from '@reduxjs/toolkit';
 
-export const permissionsReducer = createReducer({}, builder => builder);
+import {setPermissionStatus} from './Actions';
+import {initialPermissionsState} from './InitialState';
+
+export const permissionsReducer = createReducer(initialPermissionsState, builder =>
+  builder.addCase(setPermissionStatus, (state, {payload}) => {
+    state[payload.name] = payload.status;
+  }),
+);

@@ -1,0 +1,32 @@
+import type {LiveReading, NightPlan} from '../../Models/Measurement';
+
+/** `resuming`: a night waits for the microphone after an interruption. `unsaved`: a save failed and can be repeated. */
+export type MeasurementStatus = 'idle' | 'starting' | 'measuring' | 'resuming' | 'saving' | 'unsaved';
+export type RecordingStatus = 'off' | 'recording' | 'low_storage' | 'write_failed';
+export type LocationStatus = 'idle' | 'locating' | 'found' | 'unavailable';
+
+interface MeasurementState {
+  status: MeasurementStatus;
+  night: NightPlan | null;
+  reading: LiveReading | null;
+  recordingStatus: RecordingStatus;
+  locationStatus: LocationStatus;
+  hasCheckpointFailed: boolean;
+  isSpectrumVisible: boolean;
+  spectrumDb: readonly number[] | null;
+  note: string;
+  shouldShare: boolean;
+}
+
+export const initialMeasurementState: MeasurementState = {
+  status: 'idle',
+  night: null,
+  reading: null,
+  recordingStatus: 'off',
+  locationStatus: 'idle',
+  hasCheckpointFailed: false,
+  isSpectrumVisible: false,
+  spectrumDb: null,
+  note: '',
+  shouldShare: false,
+};
