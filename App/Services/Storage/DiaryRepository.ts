@@ -1,0 +1,103 @@
+import {sanitiseText} from '../../../core/contracts/text';
+import type {DiaryEntry} from '../../Models/DiaryEntry';
+import type {SqlExecutor} from './Database';
+import type {ScopeStorage} from './ScopeStorage';
+import {getSession} from './SessionRepository';
+import {createChangeStamp, defineSyncedTable, type PageCursor} from './SyncedTable';
+
+export type NewDiaryEntry = Omit<DiaryEntry, 'id' | 'createdAt' | 'syncState' | 'updatedAt' | 'deletedAt'>;
+
+export const diaryTable = defineSyncedTable<DiaryEntry>(
+  'diary_entries',
+  [
+    'kind',
+    'sessionId',
+    'startedAt',
+    'endedAt',
+    'utcOffsetMinutes',
+    'noiseType',
+    'room',
+    'effect',
+    'note',
+    'isExcluded',
+    'createdAt',
+  ],
+  ['isExcluded'],
+);
+
+async function getDiaryEntry(executor: SqlExecutor, id: string): Promise<DiaryEntry | null> {
+  const [entry] = await diaryTable.readRecords(executor, 'WHERE id = ? AND deleted_at IS NULL', [id]);
+  return entry ?? null;
+}
+
+/** Newest first. Without `limit`, returns every entry. */
+export const listDiaryEntries = (
+  executor: SqlExecutor,
+  {cursor, limit = -1}: {cursor?: PageCursor | null; limit?: number} = {},
+): Promise<DiaryEntry[]> =>
+  diaryTable.readRecords(
+    executor,
+    `WHERE deleted_at IS NULL ${cursor ? 'AND (started_at, id) < (?, ?)' : ''} ORDER BY started_at DESC, id DESC LIMIT ?`,
+    cursor ? [cursor.startedAt, cursor.id, limit] : [limit],
+  );
+
+/** The entries that overlap [startedAt, endedAt), oldest first. */
+export const listDiaryEntriesInRange = (
+  executor: SqlExecutor,
+  startedAt: number,
+  endedAt: number,
+): Promise<DiaryEntry[]> =>
+  diaryTable.readRecords(
+    executor,
+    'WHERE deleted_at IS NULL AND started_at < ? AND ended_at > ? ORDER BY started_at, id',
+    [endedAt, startedAt],
+  );
+
+/** Oldest first. */
+export const listSessionDiaryEntries = (executor: SqlExecutor, sessionIds: readonly string[]): Promise<DiaryEntry[]> =>
+  diaryTable.readRecords(executor, 'WHERE session_id IN (SELECT value FROM json_each(?)) ORDER BY started_at, id', [
+    JSON.stringify(sessionIds),
+  ]);
+
+/** Returns null, and writes nothing, when the entry's session is absent or deleted. */
+export const insertDiaryEntry = (storage: ScopeStorage, newEntry: NewDiaryEntry): Promise<DiaryEntry | null> =>
+  storage.database.runTransaction(async transaction => {
+    if (newEntry.sessionId && !(await getSession(transaction, newEntry.sessionId))) return null;
+    const stamp = createChangeStamp(storage);
+    const entry = {
+      ...newEntry,
+      ...stamp,
+      id: storage.crypto.createUuid(),
+      note: sanitiseText(newEntry.note),
+      createdAt: stamp.updatedAt,
+      deletedAt: null,
+    };
+    await diaryTable.writeRecord(transaction, entry);
+    return entry;
+  });
+
+/** Returns null, and writes nothing, when the entry is absent or deleted. */
+export const updateDiaryEntry = (
+  storage: ScopeStorage,
+  id: string,
+  changes: Partial<NewDiaryEntry>,
+): Promise<DiaryEntry | null> =>
+  storage.database.runTransaction(async transaction => {
+    const storedEntry = await getDiaryEntry(transaction, id);
+    if (!storedEntry) return null;
+    const entry = {
+      ...storedEntry,
+      ...changes,
+      ...createChangeStamp(storage, storedEntry.updatedAt),
+      note: sanitiseText(changes.note ?? storedEntry.note),
+    };
+    await diaryTable.writeRecord(transaction, entry);
+    return entry;
+  });
+
+/** Idempotent. */
+export const deleteDiaryEntry = (storage: ScopeStorage, id: string): Promise<void> =>
+  storage.database.runTransaction(async transaction => {
+    const entry = await getDiaryEntry(transaction, id);
+    if (entry) await diaryTable.deleteRecord(storage, transaction, entry);
+  });

@@ -1,0 +1,36 @@
+import type {Session} from '../../Models/Session';
+import {defineSyncedTable} from './SyncedTable';
+
+export const sessionTable = defineSyncedTable<Session>(
+  'sessions',
+  [
+    'accountScope',
+    'startedAt',
+    'endedAt',
+    'utcOffsetMinutes',
+    'durationSec',
+    'minDb',
+    'maxDb',
+    'avgLeqDb',
+    'peakCount',
+    'band',
+    'offsetDb',
+    'fullScaleDb',
+    'calibrationMethod',
+    'deviceModel',
+    'clippedSecondCount',
+    'endReason',
+    'nightId',
+    'note',
+    'reportTag',
+    'lat',
+    'lon',
+    'cellId',
+    'recordingId',
+    'audioLocalPath',
+    'audioRemoteId',
+    'shared',
+    'mapPointId',
+  ],
+  ['reportTag', 'shared'],
+);
