@@ -1,5 +1,107 @@
-import type {Services} from '..';
+import {CANCEL} from 'redux-saga';
 
-export const createBackendClient = (services: Services) => ({baseUrl: services.config.apiBaseUrl});
+import type {Services} from '..';
+import type {Account, AuthResponse} from '../../../core/contracts/auth';
+import {GUEST_SCOPE} from '../Storage/ScopeStorage';
+import {BackendError, hasErrorCode, hasErrorKind} from './BackendError';
+import {createCredentialStore} from './CredentialStore';
+import {createHttpTransport, type BackendRequest, type RequestSender} from './HttpTransport';
+
+/** `rejected`: the server has definitely refused the account's tokens. */
+export interface AccountEvent {
+  type: 'refreshed' | 'rejected' | 'deleted';
+  account: Account;
+}
+
+export interface ScopedBackend {
+  /** Cancelling a saga that waits for the returned promise also aborts the request. */
+  sendRequest: RequestSender;
+}
+
+export function createBackendClient(services: Pick<Services, 'config' | 'keystore' | 'keyValueStorage'>) {
+  const sendHttpRequest = createHttpTransport(services.config.apiBaseUrl);
+  const credentialStore = createCredentialStore(services);
+  const listeners = new Set<(event: AccountEvent) => void>();
+  const refreshByCredentials = new Map<AuthResponse, Promise<void>>();
+
+  function emitEvent(type: AccountEvent['type'], {account}: AuthResponse) {
+    listeners.forEach(listener => listener({type, account}));
+  }
+
+  function requireCredentials(accountScope: string): AuthResponse {
+    const credentials = credentialStore.getCredentials(accountScope);
+    if (!credentials) throw new BackendError('cancelled', 'The account scope of the request is not signed in');
+    return credentials;
+  }
+
+  /** For requests whose 401 cannot be cured by a refresh. */
+  async function observeRejection<Body>(credentials: AuthResponse, response: Promise<Body>): Promise<Body> {
+    try {
+      return await response;
+    } catch (error) {
+      const isCurrent = credentialStore.getCredentials(credentials.account.hashedUserId) === credentials;
+      if (hasErrorCode(error, 'account_deleted')) emitEvent('deleted', credentials);
+      else if (isCurrent && hasErrorKind(error, 'unauthorised')) emitEvent('rejected', credentials);
+      throw error;
+    }
+  }
+
+  async function rotateTokens(credentials: AuthResponse): Promise<void> {
+    const body = {refreshToken: credentials.refreshToken};
+    const response = sendHttpRequest<AuthResponse>({method: 'POST', path: '/auth/refresh', body});
+    const nextCredentials = await observeRejection(credentials, response);
+    await credentialStore.replaceCredentials(credentials, nextCredentials);
+    emitEvent('refreshed', nextCredentials);
+  }
+
+  /** Concurrent callers share one request. */
+  function refreshTokens(credentials: AuthResponse): Promise<void> {
+    const refresh =
+      refreshByCredentials.get(credentials) ??
+      rotateTokens(credentials).finally(() => refreshByCredentials.delete(credentials));
+    refreshByCredentials.set(credentials, refresh);
+    return refresh;
+  }
+
+  const sendWithToken = <Body>({accessToken}: AuthResponse, request: BackendRequest) =>
+    sendHttpRequest<Body>({...request, headers: {...request.headers, Authorization: `Bearer ${accessToken}`}});
+
+  async function sendMemberRequest<Body>(accountScope: string, request: BackendRequest): Promise<Body> {
+    const credentials = requireCredentials(accountScope);
+    const body = await sendWithToken<Body>(credentials, request).catch(async (error: unknown) => {
+      if (!hasErrorKind(error, 'unauthorised')) throw error;
+      if (requireCredentials(accountScope) === credentials) await refreshTokens(credentials);
+      const nextCredentials = requireCredentials(accountScope);
+      return observeRejection(nextCredentials, sendWithToken<Body>(nextCredentials, request));
+    });
+    // Discards a response that arrives after a change of account.
+    requireCredentials(accountScope);
+    return body;
+  }
+
+  return {
+    credentialStore,
+    refreshTokens,
+
+    /** Requests carry the tokens of `accountScope` or, for the guest scope, none. */
+    bindScope: (accountScope: string): ScopedBackend => ({
+      sendRequest<Body>(request: BackendRequest) {
+        const controller = new AbortController();
+        const abortableRequest = {...request, signal: request.signal ?? controller.signal};
+        const response =
+          accountScope === GUEST_SCOPE
+            ? sendHttpRequest<Body>(abortableRequest)
+            : sendMemberRequest<Body>(accountScope, abortableRequest);
+        return Object.assign(response, {[CANCEL]: () => controller.abort()});
+      },
+    }),
+
+    /** Returns the unsubscribe function. */
+    subscribe(listener: (event: AccountEvent) => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
 
 export type BackendClient = ReturnType<typeof createBackendClient>;
