@@ -1,0 +1,22 @@
+export interface ObservableValue<Value> {
+  getValue(): Value;
+  setValue(value: Value): void;
+  /** Returns the unsubscribe function. */
+  subscribe(listener: (value: Value) => void): () => void;
+}
+
+export function createObservableValue<Value>(initialValue: Value): ObservableValue<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      currentValue = value;
+      listeners.forEach(listener => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
