@@ -31,6 +31,10 @@ function bindToScope<State>(reducer: Reducer<State>): Reducer<State> {
   return (state, action) => reducer(setAccountScope.match(action) ? undefined : state, action);
 }
 
+/** Without `timeout: 0`, a slow read makes redux-persist overwrite the stored state with the initial one. */
+const persistState = <State>(key: string, storage: KeyValueStorage, reducer: Reducer<State>) =>
+  persistReducer({key, storage, timeout: 0}, reducer);
+
 export const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
     runtime: runtimeReducer,
@@ -42,9 +46,9 @@ export const createRootReducer = (storage: KeyValueStorage) =>
     postDetail: postDetailReducer,
     drafts: draftsReducer,
 
-    settings: persistReducer({key: 'settings', storage}, settingsReducer),
-    mapCache: persistReducer({key: 'mapCache', storage}, mapCacheReducer),
-    limits: persistReducer({key: 'limits', storage}, limitsReducer),
+    settings: persistState('settings', storage, settingsReducer),
+    mapCache: persistState('mapCache', storage, mapCacheReducer),
+    limits: persistState('limits', storage, limitsReducer),
 
     calibration: bindToScope(calibrationReducer),
     history: bindToScope(historyReducer),

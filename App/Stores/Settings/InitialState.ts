@@ -1,3 +1,4 @@
+import {DEFAULT_EVENT_THRESHOLD_DB} from '../../../core/acoustics/events';
 import type {PermissionName} from '../../Services/PermissionService';
 
 /** Persisted without encryption, and common to all account scopes. */
@@ -11,6 +12,9 @@ export interface SettingsState {
   areNotificationsEnabled: boolean;
   isMeteredUploadAllowed: boolean;
   eventThresholdDb: number;
+  /** The night whose summary has not been opened. The system may end the process before the user wakes. */
+  unseenNight: {nightId: string; accountScope: string} | null;
+  nightEndMinuteOfDay: number;
 }
 
 export const initialSettingsState: SettingsState = {
@@ -21,5 +25,7 @@ export const initialSettingsState: SettingsState = {
   hasSeenShareNotice: false,
   areNotificationsEnabled: false,
   isMeteredUploadAllowed: false,
-  eventThresholdDb: 10,
+  eventThresholdDb: DEFAULT_EVENT_THRESHOLD_DB,
+  unseenNight: null,
+  nightEndMinuteOfDay: 7 * 60,
 };
