@@ -1,0 +1,45 @@
+import {sql} from 'kysely';
+
+import {computeSha256} from '../cryptography';
+import type {Database} from '../database/connection';
+import {lockAccount} from './queries';
+
+const MAX_TOKENS_PER_ACCOUNT = 20;
+
+/** A token identifies a device, so it moves to the account that registered it last. */
+export function savePushToken(database: Database, accountId: string, token: string): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await lockAccount(transaction, accountId);
+    await transaction
+      .insertInto('push_tokens')
+      // The hash is the key because a token can exceed the size limit of an index entry.
+      .values({token_hash: computeSha256(token), account_id: accountId, token})
+      .onConflict(conflict =>
+        conflict.column('token_hash').doUpdateSet({account_id: accountId, registered_at: sql`now()`}),
+      )
+      .execute();
+    const oldestTokens = transaction
+      .selectFrom('push_tokens')
+      .select('token_hash')
+      .where('account_id', '=', accountId)
+      .orderBy('registered_at', 'desc')
+      .offset(MAX_TOKENS_PER_ACCOUNT);
+    await transaction.deleteFrom('push_tokens').where('token_hash', 'in', oldestTokens).execute();
+  });
+}
+
+export async function deletePushToken(database: Database, accountId: string, token: string): Promise<void> {
+  await database
+    .deleteFrom('push_tokens')
+    .where('token_hash', '=', computeSha256(token))
+    .where('account_id', '=', accountId)
+    .execute();
+}
+
+export const listPushTokens = (database: Database, accountId: string) =>
+  database
+    .selectFrom('push_tokens')
+    .select(['token', 'registered_at as registeredAt'])
+    .where('account_id', '=', accountId)
+    .orderBy('registered_at')
+    .execute();

@@ -1,0 +1,66 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import {sql} from 'kysely';
+import {z} from 'zod';
+
+import {registerAccountRoutes} from './account/routes';
+import {registerAuthRoutes} from './auth/routes';
+import {registerCommunityRoutes} from './community/routes';
+import type {Server, ServerContext} from './context';
+import {handleError} from './errorHandler';
+import {ApiError} from './errors';
+import {createLoggerOptions, type LogStream} from './logging';
+import {registerMapRoutes} from './map/routes';
+import {registerModerationRoutes} from './moderation/routes';
+import {registerOpenApi} from './openApi';
+import {registerRateLimits} from './rateLimits';
+import {registerValidation} from './validation';
+
+const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export async function buildServer({logStream, ...context}: ServerContext & {logStream?: LogStream}): Promise<Server> {
+  const {config, database} = context;
+  const app = Fastify({
+    logger: createLoggerOptions(config.logLevel, logStream),
+    trustProxy: config.trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.decorate('context', context);
+  app.decorateRequest('member', null);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(async () => {
+    throw new ApiError('not_found', 'No route matches the method and path');
+  });
+  // A route with a cacheable response overrides this header.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  registerValidation(app);
+  await app.register(helmet);
+  await app.register(compress, {globalDecompression: false});
+  await registerRateLimits(app, config);
+  await registerOpenApi(app);
+
+  app.get(
+    '/health',
+    {schema: {summary: 'Check that the database answers', response: {200: z.object({status: z.literal('ok')})}}},
+    async () => {
+      await sql`SELECT 1`.execute(database);
+      return {status: 'ok' as const};
+    },
+  );
+  registerAuthRoutes(app, context);
+  registerAccountRoutes(app, context);
+  registerMapRoutes(app, context);
+  registerCommunityRoutes(app, context);
+  registerModerationRoutes(app, context);
+  return app;
+}

@@ -1,0 +1,3 @@
+import type {Server, ServerContext} from '../context';
+
+export function registerCommunityRoutes(_app: Server, _context: ServerContext): void {}

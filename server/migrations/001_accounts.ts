@@ -1,0 +1,41 @@
+import {sql} from 'kysely';
+
+import type {Database} from '../database/connection';
+
+export async function up(database: Database): Promise<void> {
+  await sql`
+    CREATE TABLE accounts (
+      id uuid PRIMARY KEY,
+      hashed_user_id text NOT NULL UNIQUE,
+      provider text NOT NULL CHECK (provider IN ('google', 'apple')),
+      identity_hmac bytea NOT NULL UNIQUE,
+      wrapped_grant bytea,
+      role text NOT NULL DEFAULT 'member' CHECK (role IN ('member', 'moderator')),
+      revision bigint NOT NULL DEFAULT 0,
+      created_at timestamptz NOT NULL DEFAULT now()
+    );
+
+    CREATE TABLE refresh_tokens (
+      token_hash bytea PRIMARY KEY,
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      family_id uuid NOT NULL,
+      state text NOT NULL CHECK (state IN ('current', 'previous', 'retired')),
+      expires_at timestamptz NOT NULL
+    );
+    CREATE INDEX ON refresh_tokens (account_id, family_id, state);
+    CREATE INDEX ON refresh_tokens (expires_at);
+
+    CREATE TABLE deleted_account_tokens (token_hash bytea PRIMARY KEY, expires_at timestamptz NOT NULL);
+
+    CREATE TABLE auth_nonces (nonce_hash bytea PRIMARY KEY, expires_at timestamptz NOT NULL);
+
+    CREATE TABLE push_tokens (
+      token_hash bytea NOT NULL,
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      token text NOT NULL,
+      registered_at timestamptz NOT NULL DEFAULT now(),
+      PRIMARY KEY (token_hash)
+    );
+    CREATE INDEX ON push_tokens (account_id);
+  `.execute(database);
+}

@@ -1,0 +1,3 @@
+import type {Server, ServerContext} from '../context';
+
+export function registerModerationRoutes(_app: Server, _context: ServerContext): void {}

@@ -1,0 +1,27 @@
+export interface RequestOptions {
+  /** Bytes are sent as application/octet-stream, anything else as JSON. */
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+export function createHttpClient(baseUrl: string, accessToken?: string) {
+  return async function sendRequest(method: string, path: string, {body, headers}: RequestOptions = {}) {
+    const isBinary = ArrayBuffer.isView(body);
+    const response = await fetch(baseUrl + path, {
+      method,
+      body: isBinary ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
+      headers: {
+        ...(body !== undefined && {'content-type': isBinary ? 'application/octet-stream' : 'application/json'}),
+        ...(accessToken && {authorization: `Bearer ${accessToken}`}),
+        ...headers,
+      },
+    });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: bytes.length === 0 ? undefined : isJson ? JSON.parse(bytes.toString()) : bytes,
+    };
+  };
+}
