@@ -1,0 +1,82 @@
+/** Predictor (int16), step index (uint16) and sample count (uint16), little-endian. */
+const BLOCK_HEADER_BYTE_LENGTH = 6;
+const CODE_COUNT = 16;
+
+// The two tables of the IMA ADPCM standard.
+const STEP_INDEX_CHANGES = [-1, -1, -1, -1, 2, 4, 6, 8];
+const STEP_SIZES = [
+  7, 8, 9, 10, 11, 12, 13, 14, 16, 17, 19, 21, 23, 25, 28, 31, 34, 37, 41, 45, 50, 55, 60, 66, 73, 80, 88, 97, 107, 118,
+  130, 143, 157, 173, 190, 209, 230, 253, 279, 307, 337, 371, 408, 449, 494, 544, 598, 658, 724, 796, 876, 963, 1060,
+  1166, 1282, 1411, 1552, 1707, 1878, 2066, 2272, 2499, 2749, 3024, 3327, 3660, 4026, 4428, 4871, 5358, 5894, 6484,
+  7132, 7845, 8630, 9493, 10442, 11487, 12635, 13899, 15289, 16818, 18500, 20350, 22385, 24623, 27086, 29794, 32767,
+];
+
+// Indexed by stepIndex * CODE_COUNT + code. One look-up replaces the standard's three branches per sample.
+const DELTAS: number[] = [];
+const NEXT_STEP_INDICES: number[] = [];
+STEP_SIZES.forEach((step, stepIndex) => {
+  for (let code = 0; code < CODE_COUNT; code++) {
+    const magnitude = (step >> 3) + (code & 4 ? step : 0) + (code & 2 ? step >> 1 : 0) + (code & 1 ? step >> 2 : 0);
+    DELTAS.push(code & 8 ? 0 - magnitude : magnitude);
+    NEXT_STEP_INDICES.push(Math.min(STEP_SIZES.length - 1, Math.max(0, stepIndex + STEP_INDEX_CHANGES[code & 7])));
+  }
+});
+
+export const getBlockByteLength = (sampleCount: number) => BLOCK_HEADER_BYTE_LENGTH + Math.ceil(sampleCount / 2);
+
+export const getBlockSampleCount = (block: Uint8Array): number => block[4] | (block[5] << 8);
+
+/** Returns a function that encodes the next block. A block carries its initial state, so it decodes on its own. */
+export function createAdpcmEncoder() {
+  let state = {predictor: 0, stepIndex: 0};
+
+  return (samples: Float64Array): Uint8Array => {
+    const block = new Uint8Array(getBlockByteLength(samples.length));
+    const header = new DataView(block.buffer);
+    let {predictor, stepIndex} = state;
+    header.setInt16(0, predictor, true);
+    header.setUint16(2, stepIndex, true);
+    header.setUint16(4, samples.length, true);
+
+    const [steps, deltas, nextStepIndices] = [STEP_SIZES, DELTAS, NEXT_STEP_INDICES];
+    const codes = block.subarray(BLOCK_HEADER_BYTE_LENGTH);
+    let lowCode = 0;
+    for (let index = 0, length = samples.length; index < length; index += 1) {
+      const quarterSteps = ((samples[index] - predictor) * 4) / steps[stepIndex];
+      let code;
+      if (quarterSteps >= 0) code = quarterSteps < 7 ? quarterSteps | 0 : 7;
+      else code = quarterSteps > -7 ? (8 - quarterSteps) | 0 : 15;
+      const transition = stepIndex * 16 + code;
+      predictor += deltas[transition];
+      if (predictor > 32767) predictor = 32767;
+      else if (predictor < -32768) predictor = -32768;
+      stepIndex = nextStepIndices[transition];
+      if (index & 1) codes[index >> 1] = lowCode + code * 16;
+      else lowCode = code;
+    }
+    if (samples.length & 1) codes[codes.length - 1] = lowCode;
+    state = {predictor, stepIndex};
+    return block;
+  };
+}
+
+export function decodeAdpcmBlock(block: Uint8Array): Int16Array {
+  const samples = new Int16Array(getBlockSampleCount(block));
+  const header = new DataView(block.buffer, block.byteOffset);
+  let predictor = header.getInt16(0, true);
+  let stepIndex = header.getUint16(2, true);
+
+  const [deltas, nextStepIndices] = [DELTAS, NEXT_STEP_INDICES];
+  const codes = block.subarray(BLOCK_HEADER_BYTE_LENGTH);
+  let codePair = 0;
+  for (let index = 0, length = samples.length; index < length; index += 1) {
+    codePair = index & 1 ? codePair >> 4 : codes[index >> 1];
+    const transition = stepIndex * 16 + (codePair & 15);
+    predictor += deltas[transition];
+    if (predictor > 32767) predictor = 32767;
+    else if (predictor < -32768) predictor = -32768;
+    stepIndex = nextStepIndices[transition];
+    samples[index] = predictor;
+  }
+  return samples;
+}
