@@ -10,7 +10,7 @@ interface EventLabel {
 }
 
 /** The part of a diary entry that applies to events. Instants are Unix milliseconds. */
-interface LabelledInterval extends EventLabel {
+export interface LabelledInterval extends EventLabel {
   id: string;
   kind: DiaryEntryKind;
   startedAt: number;

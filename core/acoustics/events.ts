@@ -72,12 +72,12 @@ function estimateInitialBackground({laeq, lafmax}: LevelSeries, thresholdDb: num
   return Math.min(getBackgroundTenths(), warmUpDetector.getBackgroundTenths());
 }
 
-/** Returns disjoint events in time order. */
-export function detectEvents(series: LevelSeries, thresholdDb: number): NoiseEvent[] {
+/** `precedingBackgroundTenths` is the final background of the series that this one continues. */
+export function scanSeries(series: LevelSeries, thresholdDb: number, precedingBackgroundTenths = Infinity) {
   const {laeq, lafmax} = series;
   const durationSec = laeq.length;
-  const {addSecond} = createEventDetector(thresholdDb);
-  const initialTenths = estimateInitialBackground(series, thresholdDb);
+  const {addSecond, getBackgroundTenths} = createEventDetector(thresholdDb);
+  const initialTenths = Math.min(precedingBackgroundTenths, estimateInitialBackground(series, thresholdDb));
   for (let index = 0; index < WARM_UP_DURATION_SEC; index++) addSecond(initialTenths, initialTenths);
 
   const events: NoiseEvent[] = [];
@@ -94,5 +94,9 @@ export function detectEvents(series: LevelSeries, thresholdDb: number): NoiseEve
       events.push(event);
     }
   }
-  return events;
+  return {events, backgroundTenths: getBackgroundTenths()};
 }
+
+/** Returns disjoint events in time order. */
+export const detectEvents = (series: LevelSeries, thresholdDb: number): NoiseEvent[] =>
+  scanSeries(series, thresholdDb).events;

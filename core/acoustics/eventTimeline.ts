@@ -1,0 +1,71 @@
+import {labelEvents, type LabelledEvent, type LabelledInterval} from './eventLabels';
+import {MIN_EVENT_GAP_SEC, scanSeries} from './events';
+import type {LevelSeries} from './levelSeries';
+
+/** Instants are Unix milliseconds. */
+export interface SessionInterval {
+  id: string;
+  startedAt: number;
+  endedAt: number;
+}
+
+/** `startSec` and `endSec` are relative to the session in which the event starts. */
+export interface TimedEvent extends LabelledEvent {
+  sessionId: string;
+  startedAt: number;
+  endedAt: number;
+}
+
+/**
+ * Returns a function that detects and labels the events of one session. Call it for sessions in time order: a session
+ * that continues another inherits its background, so noise that crosses the boundary remains an event.
+ */
+export function createSessionEventFinder(thresholdDb: number) {
+  const backgroundByEndInstant = new Map<number, number>();
+  return (session: SessionInterval, series: LevelSeries, entries: readonly LabelledInterval[]): TimedEvent[] => {
+    const {events, backgroundTenths} = scanSeries(series, thresholdDb, backgroundByEndInstant.get(session.startedAt));
+    backgroundByEndInstant.set(session.endedAt, backgroundTenths);
+    return labelEvents(events, series, session.startedAt, entries).map(event =>
+      Object.assign(event, {
+        sessionId: session.id,
+        startedAt: session.startedAt + event.startSec * 1000,
+        endedAt: session.startedAt + event.endSec * 1000,
+      }),
+    );
+  };
+}
+
+/** Joins events that cross a session boundary or that two phones measured at once. Omits excluded events. */
+export function joinEvents(events: readonly TimedEvent[]): TimedEvent[] {
+  const sortedEvents = events
+    .filter(event => !event.isExcluded)
+    .sort((first, second) => first.startedAt - second.startedAt);
+  const joinedEvents: TimedEvent[] = [];
+  // The session that supplied the end of the last joined event. Its own events are already distinct.
+  let lastSessionId: string | null = null;
+  for (const event of sortedEvents) {
+    const previous = joinedEvents[joinedEvents.length - 1];
+    if (
+      !previous ||
+      event.sessionId === lastSessionId ||
+      event.startedAt - previous.endedAt >= MIN_EVENT_GAP_SEC * 1000
+    ) {
+      joinedEvents.push(event);
+      lastSessionId = event.sessionId;
+      continue;
+    }
+    if (event.endedAt > previous.endedAt) lastSessionId = event.sessionId;
+    const endedAt = Math.max(previous.endedAt, event.endedAt);
+    joinedEvents[joinedEvents.length - 1] = {
+      ...previous,
+      endedAt,
+      endSec: previous.startSec + Math.round((endedAt - previous.startedAt) / 1000),
+      maxDb: Math.max(previous.maxDb, event.maxDb),
+      entryId: previous.entryId ?? event.entryId,
+      noiseType: previous.noiseType ?? event.noiseType,
+      room: previous.room ?? event.room,
+      effect: previous.effect ?? event.effect,
+    };
+  }
+  return joinedEvents;
+}
