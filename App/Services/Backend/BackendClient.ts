@@ -55,7 +55,8 @@ export function createBackendClient(services: Pick<Services, 'config' | 'keystor
   }
 
   /** Concurrent callers share one request. */
-  function refreshTokens(credentials: AuthResponse): Promise<void> {
+  function refreshTokens(accountScope: string): Promise<void> {
+    const credentials = requireCredentials(accountScope);
     const refresh =
       refreshByCredentials.get(credentials) ??
       rotateTokens(credentials).finally(() => refreshByCredentials.delete(credentials));
@@ -70,7 +71,7 @@ export function createBackendClient(services: Pick<Services, 'config' | 'keystor
     const credentials = requireCredentials(accountScope);
     const body = await sendWithToken<Body>(credentials, request).catch(async (error: unknown) => {
       if (!hasErrorKind(error, 'unauthorised')) throw error;
-      if (requireCredentials(accountScope) === credentials) await refreshTokens(credentials);
+      if (requireCredentials(accountScope) === credentials) await refreshTokens(accountScope);
       const nextCredentials = requireCredentials(accountScope);
       return observeRejection(nextCredentials, sendWithToken<Body>(nextCredentials, request));
     });

@@ -1,0 +1,79 @@
+import {call, delay, put, select} from 'typed-redux-saga';
+
+import {getBackendErrorMessage} from '../Helpers/BackendErrorMessage';
+import {computeBackoffMs} from '../Helpers/Backoff';
+import {i18n} from '../Localization';
+import {deleteServerAccount} from '../Services/Backend/AccountApi';
+import {hasErrorKind, isTransientError} from '../Services/Backend/BackendError';
+import {readDeletionStates, writeDeletionState} from '../Services/Storage/DeletionJournal';
+import {selectAccount, selectAccountState} from '../Stores/Account/Selectors';
+import {showToast} from '../Stores/Runtime/Actions';
+import {selectAccountScope, selectIsOnline} from '../Stores/Runtime/Selectors';
+import {showAccountError} from './AccountError';
+import {getDependencies, reportFailure} from './SagaContext';
+import {leaveAccountScope, probeRequestedDeletion} from './SignOutSaga';
+
+/** Returns false after a failure, which leaves the journal entry for the next launch. */
+function* wipeAccountScope(accountScope: string) {
+  const {backend, keyValueStorage, scopeManager} = yield* getDependencies();
+  try {
+    yield* call(scopeManager.wipeScope, accountScope);
+    // The tokens go after the data: if the journal could not be written, their rejection repeats the wipe.
+    yield* call(backend.credentialStore.removeCredentials, accountScope);
+    yield* call(writeDeletionState, keyValueStorage, accountScope, null);
+    return true;
+  } catch (error) {
+    yield* reportFailure(i18n.t('account.deletion.wipeFailed'), error);
+    return false;
+  }
+}
+
+/** Finishes the wipes that a previous process left, and returns their scopes. */
+export function* resumeConfirmedDeletions() {
+  const states = yield* call(readDeletionStates, (yield* getDependencies()).keyValueStorage);
+  const deletedScopes = Object.keys(states).filter(accountScope => states[accountScope] === 'confirmed');
+  for (const accountScope of deletedScopes) yield* call(wipeAccountScope, accountScope);
+  return deletedScopes;
+}
+
+/** Call only once the server has said that the account is deleted. Idempotent. */
+export function* completeDeletion(accountScope: string) {
+  yield* call(writeDeletionState, (yield* getDependencies()).keyValueStorage, accountScope, 'confirmed' as const);
+  const isActiveScope = accountScope === (yield* select(selectAccountScope));
+  if (isActiveScope) yield* call(leaveAccountScope);
+  const isWiped = yield* call(wipeAccountScope, accountScope);
+  if (isActiveScope && isWiped) yield* put(showToast({severity: 'success', message: i18n.t('account.deletion.done')}));
+}
+
+export function* deleteAccount() {
+  const account = yield* select(selectAccount);
+  if (!account) return;
+  if (!(yield* select(selectIsOnline))) return yield* showAccountError(i18n.t('account.deletion.offline'));
+  const {backend, keyValueStorage} = yield* getDependencies();
+  yield* call(writeDeletionState, keyValueStorage, account.hashedUserId, 'requested' as const);
+  try {
+    yield* call(deleteServerAccount, backend.bindScope(account.hashedUserId));
+  } catch (error) {
+    // A rejected refresh has queued an account event, which wipes the scope or signs the user out.
+    if (hasErrorKind(error, 'unauthorised')) return;
+    const isUnreachable = hasErrorKind(error, 'unreachable');
+    const message = isUnreachable ? i18n.t('account.deletion.offline') : getBackendErrorMessage(error);
+    return yield* showAccountError(message, error);
+  }
+  yield* call(completeDeletion, account.hashedUserId);
+}
+
+/** Retries until the server says whether a deletion without a response took effect. */
+export function* resolveRequestedDeletion() {
+  const account = yield* select(selectAccount);
+  const {runningOperation} = yield* select(selectAccountState);
+  if (!account || runningOperation || !(yield* select(selectIsOnline))) return;
+  for (let retryCount = 0; ; retryCount++) {
+    try {
+      return yield* call(probeRequestedDeletion, account.hashedUserId);
+    } catch (error) {
+      if (!isTransientError(error)) return;
+      yield* delay(computeBackoffMs(retryCount, error));
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import {call, put, select} from 'typed-redux-saga';
+
+import {i18n} from '../Localization';
+import {revokeRefreshToken} from '../Services/Backend/AccountApi';
+import {hasErrorKind, isTransientError} from '../Services/Backend/BackendError';
+import {readDeletionStates, writeDeletionState} from '../Services/Storage/DeletionJournal';
+import {clearPlaintextCache} from '../Services/Storage/PlaintextCache';
+import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
+import {closeAccountDialog, setAccount} from '../Stores/Account/Actions';
+import {selectAccount} from '../Stores/Account/Selectors';
+import {setAccountScope, showToast} from '../Stores/Runtime/Actions';
+import {showAccountError} from './AccountError';
+import {getDependencies, reportFailure} from './SagaContext';
+import {activateScope} from './ScopeSaga';
+
+/** Never throws: an account whose tokens are gone must not stay on screen. */
+export function* leaveAccountScope() {
+  const {fileSystem, identity} = yield* getDependencies();
+  try {
+    yield* call(activateScope, GUEST_SCOPE);
+  } catch (error) {
+    yield* put(setAccountScope(GUEST_SCOPE));
+    yield* reportFailure(i18n.t('launch.storage_failed'), error);
+  }
+  yield* put(setAccount(null));
+  yield* put(closeAccountDialog());
+  yield* call(() => Promise.allSettled([clearPlaintextCache(fileSystem), identity.signOut()]));
+}
+
+export function* discardCredentials(accountScope: string) {
+  const {backend} = yield* getDependencies();
+  const credentials = backend.credentialStore.getCredentials(accountScope);
+  if (!credentials) return;
+  yield* call(backend.credentialStore.removeCredentials, accountScope);
+  // Not awaited, so that sign-out works offline. No copy of the token remains, and it expires on the server.
+  revokeRefreshToken(backend.bindScope(GUEST_SCOPE), credentials.refreshToken).catch(() => undefined);
+}
+
+/** Asks the server about a deletion whose response was lost. If it took effect, the client emits `deleted`. */
+export function* probeRequestedDeletion(accountScope: string) {
+  const {backend, keyValueStorage} = yield* getDependencies();
+  if ((yield* call(readDeletionStates, keyValueStorage))[accountScope] !== 'requested') return;
+  yield* call(backend.refreshTokens, accountScope);
+  yield* call(writeDeletionState, keyValueStorage, accountScope, null);
+}
+
+export function* signOut() {
+  const account = yield* select(selectAccount);
+  if (!account) return;
+  try {
+    // Without its refresh token, the phone could never learn that it has to wipe the scope.
+    yield* call(probeRequestedDeletion, account.hashedUserId);
+    yield* call(discardCredentials, account.hashedUserId);
+  } catch (error) {
+    // A rejected refresh has queued an account event, which signs the user out.
+    if (hasErrorKind(error, 'unauthorised')) return;
+    const message = i18n.t(isTransientError(error) ? 'account.signOut.deletionUnconfirmed' : 'account.signOut.failed');
+    return yield* showAccountError(message, error);
+  }
+  yield* call(leaveAccountScope);
+  yield* put(showToast({severity: 'info', message: i18n.t('account.signOut.done')}));
+}

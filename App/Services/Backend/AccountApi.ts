@@ -1,0 +1,19 @@
+import type {AuthResponse} from '../../../core/contracts/auth';
+import type {IdentityProvider} from '../../../core/contracts/enums';
+import type {IdentityCredential} from '../IdentityService';
+import type {ScopedBackend} from './BackendClient';
+
+export const fetchNonce = (backend: ScopedBackend) =>
+  backend.sendRequest<{nonce: string}>({method: 'POST', path: '/auth/nonce'});
+
+export const exchangeIdentityToken = (
+  backend: ScopedBackend,
+  provider: IdentityProvider,
+  body: IdentityCredential & {nonce?: string},
+) => backend.sendRequest<AuthResponse>({method: 'POST', path: `/auth/${provider}`, body});
+
+export const revokeRefreshToken = (backend: ScopedBackend, refreshToken: string) =>
+  backend.sendRequest({method: 'POST', path: '/auth/logout', body: {refreshToken}});
+
+export const deleteServerAccount = (backend: ScopedBackend) =>
+  backend.sendRequest({method: 'DELETE', path: '/account'});
