@@ -1,34 +1,39 @@
 import type {Session} from '../../Models/Session';
 import type {SqlExecutor} from './Database';
 import {diaryTable, listSessionDiaryEntries} from './DiaryRepository';
+import {deleteRecordingRows, getRecordingPath} from './RecordingRepository';
 import type {ScopeStorage} from './ScopeStorage';
-import {getSession} from './SessionRepository';
+import {listSessionsByIds} from './SessionQueries';
 import {sessionTable} from './SessionTable';
 
 /** Deletes the rows that belong to a session, but not the session's own row. */
 export async function deleteSessionDependants(storage: ScopeStorage, transaction: SqlExecutor, sessionId: string) {
   await transaction.query('DELETE FROM session_samples WHERE session_id = ?', [sessionId]);
+  await deleteRecordingRows(transaction, sessionId);
   for (const entry of await listSessionDiaryEntries(transaction, [sessionId])) {
     await diaryTable.deleteRecord(storage, transaction, entry);
   }
 }
 
 /** Call after the commit. A file that remains has lost its key, and is removed as an orphan at the next launch. */
-export async function removeSessionAudio({fileSystem, directory}: ScopeStorage, {audioLocalPath}: Session) {
-  if (!audioLocalPath) return;
-  await fileSystem
-    .removePath(`${directory}/${audioLocalPath}`)
-    .catch(error => console.warn(`Cannot remove ${audioLocalPath}`, error));
+export async function removeSessionAudio(storage: ScopeStorage, {recordingId}: Session) {
+  if (!recordingId) return;
+  await storage.fileSystem
+    .removePath(getRecordingPath(storage, recordingId))
+    .catch(error => console.warn(`Cannot remove recording ${recordingId}`, error));
 }
 
 /** Idempotent. */
-export async function deleteSession(storage: ScopeStorage, id: string): Promise<void> {
-  const deletedSession = await storage.database.runTransaction(async transaction => {
-    const session = await getSession(transaction, id);
-    if (!session) return null;
-    await deleteSessionDependants(storage, transaction, id);
-    await sessionTable.deleteRecord(storage, transaction, session);
-    return session;
+export async function deleteSessions(storage: ScopeStorage, ids: readonly string[]): Promise<void> {
+  const deletedSessions = await storage.database.runTransaction(async transaction => {
+    const sessions = await listSessionsByIds(transaction, ids);
+    for (const session of sessions) {
+      await deleteSessionDependants(storage, transaction, session.id);
+      await sessionTable.deleteRecord(storage, transaction, session);
+    }
+    return sessions;
   });
-  if (deletedSession) await removeSessionAudio(storage, deletedSession);
+  for (const session of deletedSessions) await removeSessionAudio(storage, session);
 }
+
+export const deleteSession = (storage: ScopeStorage, id: string): Promise<void> => deleteSessions(storage, [id]);

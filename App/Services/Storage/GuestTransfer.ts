@@ -1,0 +1,136 @@
+import type {DiaryEntry} from '../../Models/DiaryEntry';
+import type {Session} from '../../Models/Session';
+import type {SqlExecutor} from './Database';
+import {diaryTable, listDiaryEntries, listSessionDiaryEntries} from './DiaryRepository';
+import {discardRecording, getRecording, getRecordingPath, saveRecording} from './RecordingRepository';
+import type {ScopeStorage} from './ScopeStorage';
+import {deleteSessions} from './SessionDeletion';
+import {listSessions} from './SessionQueries';
+import {applySessionChanges, getEncodedSamples, saveSamples} from './SessionRepository';
+import {sessionTable} from './SessionTable';
+import {createChangeStamp} from './SyncedTable';
+import {copyVerifiedFile} from './VerifiedFileCopy';
+
+const BATCH_SIZE = 50;
+
+export interface GuestDataCounts {
+  sessionCount: number;
+  diaryEntryCount: number;
+  reportCount: number;
+}
+
+export async function countGuestData({database}: ScopeStorage): Promise<GuestDataCounts> {
+  const [counts] = await database.query<GuestDataCounts>(
+    `SELECT (SELECT count(*) FROM sessions) AS sessionCount,
+            (SELECT count(*) FROM diary_entries) AS diaryEntryCount,
+            0 AS reportCount`,
+  );
+  return {...counts};
+}
+
+export const hasGuestData = async (guest: ScopeStorage): Promise<boolean> =>
+  Object.values(await countGuestData(guest)).some(count => count > 0);
+
+/** A copy keeps its `updatedAt`, so a repeated move can tell which side was edited since. */
+const stampCopy = <Model extends {updatedAt: number}>(account: ScopeStorage, record: Model) => ({
+  ...record,
+  ...createChangeStamp(account),
+  updatedAt: record.updatedAt,
+});
+
+async function copyDiaryEntries(account: ScopeStorage, transaction: SqlExecutor, entries: DiaryEntry[]) {
+  for (const entry of entries) {
+    const [copy] = await diaryTable.readRecords(transaction, 'WHERE id = ?', [entry.id]);
+    if (copy && (copy.deletedAt !== null || copy.updatedAt >= entry.updatedAt)) continue;
+    await diaryTable.writeRecord(transaction, stampCopy(account, entry));
+  }
+}
+
+async function copyVerifiedSamples(guest: ScopeStorage, transaction: SqlExecutor, sessionId: string) {
+  const samples = await getEncodedSamples(guest.database, sessionId);
+  if (!samples) return;
+  await saveSamples(transaction, sessionId, samples);
+  const matches = await transaction.query('SELECT 1 FROM session_samples WHERE session_id = ? AND samples = ?', [
+    sessionId,
+    samples,
+  ]);
+  if (matches.length === 0) throw new Error(`The copied samples of session ${sessionId} differ from the original`);
+}
+
+async function copySessionRows(guest: ScopeStorage, account: ScopeStorage, transaction: SqlExecutor, session: Session) {
+  const {id, note, reportTag} = session;
+  const [copy] = await sessionTable.readRecords(transaction, 'WHERE id = ?', [id]);
+  if (copy && copy.deletedAt !== null) return;
+  if (!copy) {
+    await sessionTable.writeRecord(transaction, {...stampCopy(account, session), accountScope: account.accountScope});
+    await copyVerifiedSamples(guest, transaction, id);
+  } else if (session.updatedAt > copy.updatedAt) {
+    await applySessionChanges(account, transaction, id, {note, reportTag});
+  }
+  await copyDiaryEntries(account, transaction, await listSessionDiaryEntries(guest.database, [id]));
+}
+
+const copySessions = (guest: ScopeStorage, account: ScopeStorage, sessions: Session[]) =>
+  account.database.runTransaction(async transaction => {
+    for (const session of sessions) await copySessionRows(guest, account, transaction, session);
+  });
+
+async function copyRecordedSession(guest: ScopeStorage, account: ScopeStorage, session: Session, recordingId: string) {
+  const recording = await getRecording(guest.database, recordingId);
+  const [copy] = await sessionTable.readRecords(account.database, 'WHERE id = ?', [session.id]);
+  // The session row is committed last, so its presence means that the audio was verified.
+  if (copy || !recording) return copySessions(guest, account, [session]);
+  try {
+    // The key precedes the file, which would otherwise be removed as an orphan.
+    await saveRecording(account.database, recording);
+    await copyVerifiedFile(account, getRecordingPath(guest, recordingId), getRecordingPath(account, recordingId));
+    await copySessions(guest, account, [session]);
+  } catch (error) {
+    await discardRecording(account, session.id);
+    throw error;
+  }
+}
+
+/**
+ * Copies, verifies and deletes one batch or one recording at a time, so a move needs little free space. After a crash
+ * or an error, every record is complete in at least one scope, and calling this again finishes the move.
+ */
+export async function moveGuestData(
+  guest: ScopeStorage,
+  account: ScopeStorage,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  if (guest.accountScope === account.accountScope) {
+    throw new RangeError(`guest and account must be different scopes, received ${guest.accountScope} for both`);
+  }
+  const {sessionCount} = await countGuestData(guest);
+  let movedCount = 0;
+  async function deleteOriginals(sessions: Session[]) {
+    await deleteSessions(
+      guest,
+      sessions.map(session => session.id),
+    );
+    movedCount += sessions.length;
+    onProgress?.(Math.min(1, movedCount / sessionCount));
+  }
+
+  for (;;) {
+    const sessions = await listSessions(guest.database, {}, {limit: BATCH_SIZE});
+    if (sessions.length === 0) break;
+    const unrecordedSessions = sessions.filter(session => !session.recordingId);
+    await copySessions(guest, account, unrecordedSessions);
+    await deleteOriginals(unrecordedSessions);
+    for (const session of sessions) {
+      if (!session.recordingId) continue;
+      await copyRecordedSession(guest, account, session, session.recordingId);
+      await deleteOriginals([session]);
+    }
+  }
+
+  const unmeasuredEntries = await listDiaryEntries(guest.database);
+  await account.database.runTransaction(transaction => copyDiaryEntries(account, transaction, unmeasuredEntries));
+  await guest.database.runTransaction(async transaction => {
+    for (const entry of unmeasuredEntries) await diaryTable.deleteRecord(guest, transaction, entry);
+  });
+  onProgress?.(1);
+}
