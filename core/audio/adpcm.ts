@@ -1,5 +1,5 @@
-/** Predictor (int16), step index (uint16) and sample count (uint16), little-endian. */
-const BLOCK_HEADER_BYTE_LENGTH = 6;
+/** Predictor (int16), then step index, sample count and peak amplitude (uint16), little-endian. */
+const BLOCK_HEADER_BYTE_LENGTH = 8;
 const CODE_COUNT = 16;
 
 // The two tables of the IMA ADPCM standard.
@@ -26,6 +26,9 @@ export const getBlockByteLength = (sampleCount: number) => BLOCK_HEADER_BYTE_LEN
 
 export const getBlockSampleCount = (block: Uint8Array): number => block[4] | (block[5] << 8);
 
+/** The largest absolute decoded sample, available without decoding. */
+export const getBlockPeak = (block: Uint8Array): number => block[6] | (block[7] << 8);
+
 /** Returns a function that encodes the next block. A block carries its initial state, so it decodes on its own. */
 export function createAdpcmEncoder() {
   let state = {predictor: 0, stepIndex: 0};
@@ -41,6 +44,8 @@ export function createAdpcmEncoder() {
     const [steps, deltas, nextStepIndices] = [STEP_SIZES, DELTAS, NEXT_STEP_INDICES];
     const codes = block.subarray(BLOCK_HEADER_BYTE_LENGTH);
     let lowCode = 0;
+    let maxSample = 0;
+    let minSample = 0;
     for (let index = 0, length = samples.length; index < length; index += 1) {
       const quarterSteps = ((samples[index] - predictor) * 4) / steps[stepIndex];
       let code;
@@ -48,13 +53,14 @@ export function createAdpcmEncoder() {
       else code = quarterSteps > -7 ? (8 - quarterSteps) | 0 : 15;
       const transition = stepIndex * 16 + code;
       predictor += deltas[transition];
-      if (predictor > 32767) predictor = 32767;
-      else if (predictor < -32768) predictor = -32768;
+      if (predictor > maxSample) predictor = maxSample = Math.min(predictor, 32767);
+      else if (predictor < minSample) predictor = minSample = Math.max(predictor, -32768);
       stepIndex = nextStepIndices[transition];
       if (index & 1) codes[index >> 1] = lowCode + code * 16;
       else lowCode = code;
     }
     if (samples.length & 1) codes[codes.length - 1] = lowCode;
+    header.setUint16(6, Math.max(maxSample, -minSample), true);
     state = {predictor, stepIndex};
     return block;
   };

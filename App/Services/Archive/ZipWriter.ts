@@ -1,0 +1,109 @@
+import {strToU8, ZipDeflate, ZipPassThrough} from 'fflate';
+
+import type {Services} from '..';
+import {encodeRecord} from '../../../core/binaryRecord';
+import {
+  encodeCentralHeader,
+  encodeDataDescriptor,
+  encodeDirectoryEnd,
+  encodeLocalHeader,
+  frameStoredBlocks,
+  type ZipEntry,
+} from '../../../core/export/zipRecords';
+
+const MAX_BUFFERED_BYTE_LENGTH = 256 * 1024;
+const SLICE_BYTE_LENGTH = 16 * 1024;
+/** A file write returns to the event loop. Unlike a timer, it also completes in the Android background. */
+const MAX_FLUSH_INTERVAL_MS = 20;
+const INCOMPRESSIBLE_NAME_PATTERN = /\.(wav|pdf)$/;
+const UNSAFE_NAME_PATTERN = /(^|\/)\.{0,2}(\/|$)|[\\:]/;
+
+type EntryChunk = Uint8Array | string;
+
+/** Text is written as UTF-8. The caller must not modify a chunk afterwards. */
+export type WriteChunk = (chunk: EntryChunk) => Promise<void>;
+
+/** Each call must settle before the next. After a rejection the file is incomplete, and the caller removes it. */
+export interface ZipWriter {
+  /** Resolves to the SHA-256 hex of the entry's content. */
+  addEntry(name: string, content: EntryChunk | ((write: WriteChunk) => Promise<void>)): Promise<string>;
+  finish(): Promise<void>;
+}
+
+/** Streams an archive of any size to a new file at `path`. Once `signal` aborts, every write rejects. */
+export function createZipWriter(
+  {fileSystem, crypto}: Pick<Services, 'fileSystem' | 'crypto'>,
+  path: string,
+  signal?: AbortSignal,
+): ZipWriter {
+  const modifiedAt = new Date();
+  const entriesByName = new Map<string, ZipEntry>();
+  const bufferedParts: Uint8Array[] = [];
+  let offset = 0;
+  let flushedOffset = 0;
+  let flushedAt = Date.now();
+
+  function bufferBytes(bytes: Uint8Array) {
+    bufferedParts.push(bytes);
+    offset += bytes.length;
+  }
+
+  async function flushBuffer() {
+    if (signal?.aborted) throw new Error(`Writing ${path} was aborted`);
+    flushedOffset = offset;
+    await fileSystem.appendBytes(path, encodeRecord(bufferedParts.splice(0)));
+    flushedAt = Date.now();
+  }
+
+  const isFlushDue = () =>
+    offset - flushedOffset >= MAX_BUFFERED_BYTE_LENGTH || Date.now() - flushedAt >= MAX_FLUSH_INTERVAL_MS;
+
+  function createEntryStream(name: string) {
+    const isStored = INCOMPRESSIBLE_NAME_PATTERN.test(name);
+    const stream = isStored ? new ZipPassThrough(name) : new ZipDeflate(name, {level: 1});
+    stream.ondata = (error, bytes, isFinal) => {
+      if (error) throw error;
+      (isStored ? frameStoredBlocks(bytes, isFinal) : [bytes]).forEach(bufferBytes);
+    };
+    return stream;
+  }
+
+  return {
+    async addEntry(name, content) {
+      if (UNSAFE_NAME_PATTERN.test(name) || entriesByName.has(name)) {
+        throw new RangeError(`name must be a unique relative path, received ${name}`);
+      }
+      const entry = {name, modifiedAt, headerOffset: offset, crc32: 0, compressedByteLength: 0, byteLength: 0};
+      entriesByName.set(name, entry);
+      bufferBytes(encodeLocalHeader(entry));
+      const dataOffset = offset;
+      const stream = createEntryStream(name);
+      const hash = crypto.createSha256();
+
+      const writeChunk: WriteChunk = async chunk => {
+        const bytes = typeof chunk === 'string' ? strToU8(chunk) : chunk;
+        hash.update(bytes);
+        for (let sliceOffset = 0; sliceOffset < bytes.length; sliceOffset += SLICE_BYTE_LENGTH) {
+          stream.push(bytes.subarray(sliceOffset, sliceOffset + SLICE_BYTE_LENGTH));
+          if (isFlushDue()) await flushBuffer();
+        }
+      };
+      await (typeof content === 'function' ? content(writeChunk) : writeChunk(content));
+
+      stream.push(new Uint8Array(0), true);
+      Object.assign(entry, {crc32: stream.crc, compressedByteLength: offset - dataOffset, byteLength: stream.size});
+      bufferBytes(encodeDataDescriptor(entry));
+      return hash.digestHex();
+    },
+
+    async finish() {
+      const directoryOffset = offset;
+      for (const entry of entriesByName.values()) {
+        bufferBytes(encodeCentralHeader(entry));
+        if (isFlushDue()) await flushBuffer();
+      }
+      bufferBytes(encodeDirectoryEnd(entriesByName.size, directoryOffset, offset - directoryOffset));
+      await flushBuffer();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type {LevelSeries} from '../acoustics/levelSeries';
+import {CSV_LINE_END, formatCsvHeader} from './csv';
+import {formatIsoTime} from './isoTime';
+
+/** The position of the two digits of the second in formatIsoTime's result. */
+const SECOND_DIGITS_INDEX = 17;
+
+/**
+ * Writes one row per second, a minute at a time. Rows hold no user text, so they bypass formatCsvRows, whose escaping
+ * would take most of the time of a three-week export.
+ */
+export async function writeLevelsCsv(
+  {startedAt, utcOffsetMinutes}: {startedAt: number; utcOffsetMinutes: number},
+  {laeq, lafmax, lceq}: LevelSeries,
+  write: (text: string) => Promise<void>,
+): Promise<void> {
+  await write(formatCsvHeader(['time', 'elapsed_sec', 'laeq_db', 'lafmax_db', 'lceq_db']));
+  const formatTenths = (tenths: number) => `${(tenths / 10) | 0}.${tenths % 10}`;
+  for (let index = 0; index < laeq.length;) {
+    const time = formatIsoTime(startedAt + index * 1000, utcOffsetMinutes);
+    const minutePrefix = time.slice(0, SECOND_DIGITS_INDEX);
+    const offsetSuffix = time.slice(SECOND_DIGITS_INDEX + 2);
+    const lines = [];
+    for (let second = parseInt(time.slice(SECOND_DIGITS_INDEX), 10); second < 60 && index < laeq.length; second++) {
+      const levels = `${formatTenths(laeq[index])},${formatTenths(lafmax[index])},${formatTenths(lceq[index])}`;
+      lines.push(`${minutePrefix}${second < 10 ? '0' : ''}${second}${offsetSuffix},${index},${levels}${CSV_LINE_END}`);
+      index += 1;
+    }
+    await write(lines.join(''));
+  }
+}
