@@ -14,7 +14,7 @@ import {
   setRunningOperation,
 } from '../Stores/Account/Actions';
 import type {AccountOperation} from '../Stores/Account/InitialState';
-import {setAccountScope, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
+import {notifyDataChange, setAccountScope, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
 import {selectAccountScope} from '../Stores/Runtime/Selectors';
 import {
   completeDeletion,
@@ -22,6 +22,7 @@ import {
   resolveRequestedDeletion,
   resumeConfirmedDeletions,
 } from './AccountDeletionSaga';
+import {moveGuestDataToAccount, refreshGuestDataCounts} from './GuestMoveSaga';
 import {getDependencies} from './SagaContext';
 import {signIn} from './SignInSaga';
 import {discardCredentials, leaveAccountScope, signOut} from './SignOutSaga';
@@ -59,6 +60,7 @@ function* runOperation(operation: AccountOperation, saga: Saga) {
 
 function* handleAccountRequest(request: Action) {
   if (requestSignIn.match(request)) yield* runOperation('signIn', () => signIn(request.payload));
+  if (requestGuestMove.match(request)) yield* runOperation('guestMove', moveGuestDataToAccount);
   if (requestSignOut.match(request)) yield* runOperation('signOut', signOut);
   if (requestAccountDeletion.match(request)) yield* runOperation('deletion', deleteAccount);
 }
@@ -68,6 +70,8 @@ export function* watchAccountRequests() {
   const {backend} = yield* getDependencies();
   const events = eventChannel<AccountEvent>(backend.subscribe, buffers.expanding());
   yield* takeLatest([setAccountScope, setNetworkStatus, setRunningOperation], resolveRequestedDeletion);
+  // A measurement that started before sign-in is saved to the guest scope afterwards.
+  yield* takeLatest([setAccountScope, notifyDataChange], refreshGuestDataCounts);
   try {
     for (;;) {
       const {event, request} = yield* race({

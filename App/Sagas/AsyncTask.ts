@@ -2,7 +2,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {channel} from 'redux-saga';
 import {call, put, takeEvery} from 'typed-redux-saga';
 
-interface TaskContext {
+export interface TaskContext {
   /** Has no effect once the task has ended or been cancelled. */
   dispatch(action: UnknownAction): void;
   /** Aborted when the calling saga is cancelled. */

@@ -7,10 +7,11 @@ import {exchangeIdentityToken, fetchNonce} from '../Services/Backend/AccountApi'
 import {BackendError, hasErrorKind} from '../Services/Backend/BackendError';
 import {ScopeKeyError} from '../Services/Storage/ScopeKey';
 import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
-import {closeAccountDialog, setAccount} from '../Stores/Account/Actions';
+import {closeAccountDialog, openAccountDialog, setAccount} from '../Stores/Account/Actions';
 import {selectIsSignedIn} from '../Stores/Account/Selectors';
 import {selectIsOnline} from '../Stores/Runtime/Selectors';
 import {showAccountError} from './AccountError';
+import {refreshGuestDataCounts} from './GuestMoveSaga';
 import {getDependencies, type SagaDependencies} from './SagaContext';
 import {activateScope} from './ScopeSaga';
 
@@ -45,5 +46,6 @@ export function* signIn(provider: IdentityProvider) {
   } catch (error) {
     return yield* showAccountError(getSignInErrorMessage(error), error);
   }
-  yield* put(closeAccountDialog());
+  const hasGuestData = yield* call(refreshGuestDataCounts);
+  yield* put(hasGuestData ? openAccountDialog('guestMove') : closeAccountDialog());
 }

@@ -9,6 +9,7 @@ import {AppText} from '../../Components/AppText';
 import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';
 import {ListRow} from '../../Components/ListRow';
+import {SyncStatusCard} from '../SyncStatus/SyncStatusCard';
 import {formatGuestDataCounts} from './GuestDataSummary';
 import {SignInButtons} from './SignInButtons';
 
@@ -41,6 +42,7 @@ export function AccountSection() {
           onPress={() => dispatch(openAccountDialog('guestMove'))}
         />
       )}
+      <SyncStatusCard />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import {i18n} from '../../Localization';
-import type {GuestDataCounts} from '../../Stores/Account/InitialState';
+import type {GuestDataCounts} from '../../Services/Storage/GuestTransfer';
 
 /** "3 measurements, 1 report". */
 export const formatGuestDataCounts = (counts: GuestDataCounts): string =>

@@ -1,8 +1,7 @@
-import {CANCEL} from 'redux-saga';
-
 import type {Services} from '..';
 import type {Account, AuthResponse} from '../../../core/contracts/auth';
 import {GUEST_SCOPE} from '../Storage/ScopeStorage';
+import {runAbortable} from './AbortablePromise';
 import {BackendError, hasErrorCode, hasErrorKind} from './BackendError';
 import {createCredentialStore} from './CredentialStore';
 import {createHttpTransport, type BackendRequest, type RequestSender} from './HttpTransport';
@@ -86,15 +85,12 @@ export function createBackendClient(services: Pick<Services, 'config' | 'keystor
 
     /** Requests carry the tokens of `accountScope` or, for the guest scope, none. */
     bindScope: (accountScope: string): ScopedBackend => ({
-      sendRequest<Body>(request: BackendRequest) {
-        const controller = new AbortController();
-        const abortableRequest = {...request, signal: request.signal ?? controller.signal};
-        const response =
+      sendRequest: <Body>(request: BackendRequest) =>
+        runAbortable(request.signal, signal =>
           accountScope === GUEST_SCOPE
-            ? sendHttpRequest<Body>(abortableRequest)
-            : sendMemberRequest<Body>(accountScope, abortableRequest);
-        return Object.assign(response, {[CANCEL]: () => controller.abort()});
-      },
+            ? sendHttpRequest<Body>({...request, signal})
+            : sendMemberRequest<Body>(accountScope, {...request, signal}),
+        ),
     }),
 
     /** Returns the unsubscribe function. */

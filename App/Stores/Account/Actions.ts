@@ -2,7 +2,8 @@ import {createAction} from '@reduxjs/toolkit';
 
 import type {Account} from '../../../core/contracts/auth';
 import type {IdentityProvider} from '../../../core/contracts/enums';
-import type {AccountOperation, GuestDataCounts} from './InitialState';
+import type {GuestDataCounts} from '../../Services/Storage/GuestTransfer';
+import type {AccountOperation} from './InitialState';
 
 export const requestSignIn = createAction<IdentityProvider>('account/requestSignIn');
 export const requestGuestMove = createAction('account/requestGuestMove');

@@ -1,12 +1,7 @@
 import type {Account} from '../../../core/contracts/auth';
+import type {GuestDataCounts} from '../../Services/Storage/GuestTransfer';
 
 export type AccountOperation = 'signIn' | 'guestMove' | 'signOut' | 'deletion';
-
-export interface GuestDataCounts {
-  sessionCount: number;
-  diaryEntryCount: number;
-  reportCount: number;
-}
 
 interface AccountState {
   account: Account | null;

@@ -9,3 +9,10 @@ export const selectHasUnsyncedData = ({sync: {summary}}: RootState) =>
 
 export const selectCanUploadLargeRecordings = (state: RootState) =>
   selectNetworkStatus(state).isUnmetered || selectSettings(state).isMeteredUploadAllowed;
+
+/** False during a routine check for changes, so that History does not shift each time the app opens. */
+export function selectIsSyncIncomplete(state: RootState) {
+  const {progress, errorMessage, summary} = state.sync;
+  const isTransferring = progress !== null && (progress.phase !== 'checking' || summary.lastSyncedAt === null);
+  return isTransferring || errorMessage !== null || selectHasUnsyncedData(state);
+}

@@ -1,0 +1,53 @@
+import {useAppSelector} from '../../Stores/Hooks';
+import {i18n} from '../../Localization';
+import type {SyncProgress} from '../../Models/SyncStatus';
+import {selectIsOnline} from '../../Stores/Runtime/Selectors';
+import {selectCanUploadLargeRecordings, selectSyncState} from '../../Stores/Sync/Selectors';
+import type {IconName} from '../../Components/Icon';
+
+const BYTES_PER_MB = 1_000_000;
+
+interface SyncStatusDescription {
+  icon: IconName;
+  message: string;
+  /** 0 to 1, for a transfer of known size. */
+  fraction?: number;
+  /** The user can ask for another attempt. */
+  hasFailed?: boolean;
+}
+
+function describeProgress({phase, completedCount, totalCount}: SyncProgress): SyncStatusDescription {
+  const message =
+    phase === 'uploading'
+      ? i18n.t('sync.uploading', {
+          completedMb: Math.floor(completedCount / BYTES_PER_MB),
+          totalMb: Math.ceil((totalCount ?? 0) / BYTES_PER_MB),
+        })
+      : i18n.t(`sync.${phase}`, {count: totalCount === null ? completedCount : totalCount - completedCount});
+  return {icon: 'cloud-sync-outline', message, fraction: totalCount ? completedCount / totalCount : undefined};
+}
+
+export function useSyncStatus(): SyncStatusDescription {
+  const {progress, errorMessage, summary} = useAppSelector(selectSyncState);
+  const isOnline = useAppSelector(selectIsOnline);
+  const canUploadLargeRecordings = useAppSelector(selectCanUploadLargeRecordings);
+  if (progress) return describeProgress(progress);
+
+  const deferredRecordingCount = canUploadLargeRecordings ? 0 : summary.largeRecordingCount;
+  const counts = {
+    ...summary,
+    deferredRecordingCount,
+    pendingRecordingCount: summary.pendingRecordingCount - deferredRecordingCount,
+  };
+  const sentences: string[] = (
+    ['pendingCount', 'pendingRecordingCount', 'deferredRecordingCount', 'rejectedCount', 'overQuotaCount'] as const
+  )
+    .filter(name => counts[name] > 0)
+    .map(name => i18n.t(`sync.${name}`, {count: counts[name]}));
+
+  if (!isOnline) return {icon: 'cloud-off-outline', message: [...sentences, i18n.t('sync.offline')].join(' ')};
+  if (errorMessage !== null) sentences.push(errorMessage);
+  if (sentences.length === 0) return {icon: 'cloud-check-outline', message: i18n.t('sync.synced')};
+  const hasFailed = errorMessage !== null || summary.rejectedCount + summary.overQuotaCount > 0;
+  return {icon: hasFailed ? 'cloud-alert' : 'cloud-upload-outline', message: sentences.join(' '), hasFailed};
+}
