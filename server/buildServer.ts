@@ -6,6 +6,7 @@ import {sql} from 'kysely';
 import {z} from 'zod';
 
 import {registerAccountRoutes} from './account/routes';
+import {registerAudioRoutes} from './audio/routes';
 import {registerAuthRoutes} from './auth/routes';
 import {registerCommunityRoutes} from './community/routes';
 import type {Server, ServerContext} from './context';
@@ -16,6 +17,7 @@ import {registerMapRoutes} from './map/routes';
 import {registerModerationRoutes} from './moderation/routes';
 import {registerOpenApi} from './openApi';
 import {registerRateLimits} from './rateLimits';
+import {registerSyncRoutes} from './sync/routes';
 import {registerValidation} from './validation';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
@@ -59,6 +61,8 @@ export async function buildServer({logStream, ...context}: ServerContext & {logS
   );
   registerAuthRoutes(app, context);
   registerAccountRoutes(app, context);
+  registerSyncRoutes(app, context);
+  registerAudioRoutes(app, context);
   registerMapRoutes(app, context);
   registerCommunityRoutes(app, context);
   registerModerationRoutes(app, context);

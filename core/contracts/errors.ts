@@ -8,6 +8,7 @@ export const STATUS_BY_ERROR_CODE = {
   forbidden: 403,
   not_found: 404,
   duplicate_report: 409,
+  point_withdrawn: 409,
   payload_too_large: 413,
   quota_exceeded: 413,
   unsupported_media_type: 415,

@@ -1,13 +1,13 @@
 import {byteLength as getDecodedByteLength} from 'base64-js';
 import {z} from 'zod';
 
+import {ENCODED_SECOND_BYTE_LENGTH} from '../acoustics/levelSeries';
 import {unixTimeMsSchema, uuidSchema} from './primitives';
 import {diaryEntryDataSchema, sessionDataSchema} from './syncEntities';
 
 /** Applies to the changes of a request and to those of a response. */
 export const MAX_SYNC_CHANGE_COUNT = 200;
 export const MAX_SYNC_BODY_BYTE_LENGTH = 4 * 1024 * 1024;
-const SAMPLE_BYTES_PER_SECOND = 6;
 
 const entityTypeSchema = z.enum(['session', 'diaryEntry']);
 export type EntityType = z.infer<typeof entityTypeSchema>;
@@ -28,8 +28,9 @@ export const syncChangeSchema = z.discriminatedUnion('entityType', [
     .strictObject(sessionFields)
     .refine(
       ({data, samples}) =>
-        samples === undefined || getDecodedByteLength(samples) === (data?.durationSec ?? 0) * SAMPLE_BYTES_PER_SECOND,
-      {path: ['samples'], error: `must hold ${SAMPLE_BYTES_PER_SECOND} bytes per second of durationSec`},
+        samples === undefined ||
+        getDecodedByteLength(samples) === (data?.durationSec ?? 0) * ENCODED_SECOND_BYTE_LENGTH,
+      {path: ['samples'], error: `must hold ${ENCODED_SECOND_BYTE_LENGTH} bytes per second of durationSec`},
     ),
   z.strictObject(diaryEntryFields),
 ]);
