@@ -3,6 +3,7 @@ import {fromByteArray} from 'base64-js';
 import {CONTAINER_HEADER, encryptSegment, type Segment} from '../../../core/audio/container';
 import {createSegmenter, type RecordingMode} from '../../../core/audio/segmenter';
 import {KEY_BYTE_LENGTH} from '../../../core/cryptography';
+import {createTaskQueue} from '../../Helpers/TaskQueue';
 import {getAudioDirectory, getRecordingPath, saveRecording} from '../Storage/RecordingRepository';
 import type {ScopeStorage} from '../Storage/ScopeStorage';
 
@@ -29,23 +30,25 @@ export function createRecorder(storage: ScopeStorage, sessionId: string, {mode, 
   const {crypto, fileSystem} = storage;
   const cipher = {crypto, recordingId: crypto.createUuid(), key: crypto.getRandomBytes(KEY_BYTE_LENGTH)};
   const path = getRecordingPath(storage, cipher.recordingId);
+  const enqueueTask = createTaskQueue();
   let segmentCount = 0;
   let isStopped = false;
   let isFinished = false;
-  let queueTail = Promise.resolve();
 
   function stopRecording(reason: StopReason) {
     isStopped = true;
     onStop(reason);
   }
 
-  function enqueueTask(task: () => Promise<void>) {
-    queueTail = queueTail
-      .then(() => (isStopped ? undefined : task()))
-      .catch(error => {
+  function enqueueUnlessStopped(task: () => Promise<void>) {
+    void enqueueTask(async () => {
+      try {
+        if (!isStopped) await task();
+      } catch (error) {
         console.warn(`Cannot write segment ${segmentCount} of recording ${cipher.recordingId}`, error);
         stopRecording('write_failed');
-      });
+      }
+    });
   }
 
   async function checkFreeSpace() {
@@ -67,10 +70,10 @@ export function createRecorder(storage: ScopeStorage, sessionId: string, {mode, 
   }
 
   const segmenter = createSegmenter(mode, segment => {
-    enqueueTask(checkFreeSpace);
-    enqueueTask(() => appendSegment(segment));
+    enqueueUnlessStopped(checkFreeSpace);
+    enqueueUnlessStopped(() => appendSegment(segment));
   });
-  enqueueTask(checkFreeSpace);
+  enqueueUnlessStopped(checkFreeSpace);
 
   return {
     write(samples) {
@@ -82,7 +85,7 @@ export function createRecorder(storage: ScopeStorage, sessionId: string, {mode, 
     finish() {
       isFinished = true;
       segmenter.flush();
-      return queueTail;
+      return enqueueTask(() => Promise.resolve());
     },
   };
 }

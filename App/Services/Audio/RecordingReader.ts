@@ -47,9 +47,12 @@ export async function openRecording(storage: ScopeStorage, recordingId: string):
     throw new RecordingError('unsupported', `Recording ${recordingId} has a newer container version`);
   }
   const cipher = {crypto, recordingId, key: toByteArray(recording.key)};
-  const segmentCount = countSegments(fileSize);
+  const storedSegmentCount = countSegments(fileSize);
+  // A truncated last segment is dropped. Any earlier segment that the file lacks counts as damaged.
+  const segmentCount = Math.max(storedSegmentCount, countSegments(recording.byteLength) - 1);
 
   async function readSegment(segmentIndex: number) {
+    if (segmentIndex >= storedSegmentCount) return null;
     const bytes = await fileSystem.readBytes(path, getSegmentOffset(segmentIndex), SEGMENT_BYTE_LENGTH);
     return decryptSegment(cipher, segmentIndex, bytes);
   }
