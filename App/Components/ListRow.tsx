@@ -16,12 +16,15 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   isDisabled?: boolean;
   isDestructive?: boolean;
   testID?: string;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
   onPress?(): void;
   onLongPress?(): void;
 }
 
 export function ListRow(props: ListRowProps) {
-  const {title, subtitle, icon, leading, trailing, isDisabled, isDestructive, onPress, ...pressableProps} = props;
+  const {title, subtitle, icon, leading, trailing, isDisabled, isDestructive, children, onPress, ...pressableProps} =
+    props;
   const styles = useStyles();
   const stateColour = isDisabled ? 'secondaryText' : isDestructive ? 'danger' : undefined;
   const content = (
@@ -34,6 +37,7 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </AppText>
         ) : null}
+        {children}
       </View>
       {trailing ?? (onPress && !isDisabled && <Icon name="chevron-right" colour="inputBorder" />)}
     </>

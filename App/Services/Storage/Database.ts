@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../../Helpers/TaskQueue';
 import type {DatabaseConnection, SqlRow, SqlValue} from '../DatabaseDriver';
 
 export interface SqlExecutor {
@@ -16,13 +17,7 @@ export function createDatabase(connection: DatabaseConnection): Database {
     query: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
       connection.execute(sql, parameters) as Promise<Row[]>,
   };
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
     query: (sql, parameters) => enqueueTask(() => executor.query(sql, parameters)),

@@ -1,5 +1,6 @@
 import type {Database} from '../Database';
 import {DIARY_SCHEMA} from './DiarySchema';
+import {DRAFT_SCHEMA} from './DraftSchema';
 import {MAP_SHARING_SCHEMA} from './MapSharingSchema';
 import {MEASUREMENT_SCHEMA} from './MeasurementSchema';
 import {RECORDING_SCHEMA} from './RecordingSchema';
@@ -16,6 +17,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   DIARY_SCHEMA,
   SYNC_SCHEMA,
   MAP_SHARING_SCHEMA,
+  DRAFT_SCHEMA,
 ];
 
 export async function migrateDatabase(database: Database): Promise<void> {
