@@ -1,0 +1,16 @@
+import type {LimitResult} from '../../core/report/limits/limitAssessor';
+import type {LimitRule} from '../../core/report/limits/limitProfiles';
+import {i18n} from '../Localization';
+import {formatTime} from './Formatting';
+
+const formatMinuteOfDay = (minuteOfDay: number) => formatTime(minuteOfDay * 60_000, 0);
+
+/** "Night 23:00–07:00". */
+export const describeLimitPeriod = ({name, startMinute, endMinute}: LimitRule['period']): string =>
+  i18n.t(`limits.periods.${name}`, {from: formatMinuteOfDay(startMinute), to: formatMinuteOfDay(endMinute)});
+
+/** "Exceeded on 3 of 21 nights". */
+export function describeLimitStatus({status, period, assessedCount, exceededDayNumbers}: LimitResult): string {
+  const periods = i18n.t(`limits.periodCounts.${period.name}`, {count: assessedCount});
+  return i18n.t(`limits.statuses.${status}`, {exceededCount: exceededDayNumbers.length, periods});
+}
