@@ -2,7 +2,6 @@ import type {Action} from '@reduxjs/toolkit';
 import {buffers, eventChannel, type Saga} from 'redux-saga';
 import {call, put, race, select, take, takeLatest} from 'typed-redux-saga';
 
-import {i18n} from '../Localization';
 import type {AccountEvent} from '../Services/Backend/BackendClient';
 import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
 import {
@@ -14,7 +13,7 @@ import {
   setRunningOperation,
 } from '../Stores/Account/Actions';
 import type {AccountOperation} from '../Stores/Account/InitialState';
-import {notifyDataChange, setAccountScope, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
+import {notifyDataChange, setAccountScope, setNetworkStatus} from '../Stores/Runtime/Actions';
 import {selectAccountScope} from '../Stores/Runtime/Selectors';
 import {
   completeDeletion,
@@ -25,7 +24,7 @@ import {
 import {moveGuestDataToAccount, refreshGuestDataCounts} from './GuestMoveSaga';
 import {getDependencies} from './SagaContext';
 import {signIn} from './SignInSaga';
-import {discardCredentials, leaveAccountScope, signOut} from './SignOutSaga';
+import {expireAccount, signOut} from './SignOutSaga';
 
 /** Returns the account scope to open at launch. Sends no request. */
 export function* restoreAccount() {
@@ -40,13 +39,8 @@ export function* restoreAccount() {
 function* handleAccountEvent({type, account}: AccountEvent) {
   if (type === 'deleted') return yield* call(completeDeletion, account.hashedUserId);
   if (account.hashedUserId !== (yield* select(selectAccountScope))) return;
-  if (type === 'refreshed') {
-    yield* put(setAccount(account));
-    return;
-  }
-  yield* call(leaveAccountScope);
-  yield* put(showToast({severity: 'info', message: i18n.t('account.signOut.expired')}));
-  yield* call(discardCredentials, account.hashedUserId);
+  if (type === 'refreshed') yield* put(setAccount(account));
+  else yield* call(expireAccount, account.hashedUserId);
 }
 
 function* runOperation(operation: AccountOperation, saga: Saga) {

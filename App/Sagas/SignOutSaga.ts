@@ -1,15 +1,16 @@
 import {call, put, select} from 'typed-redux-saga';
 
 import {i18n} from '../Localization';
-import {revokeRefreshToken} from '../Services/Backend/AccountApi';
 import {hasErrorKind, isTransientError} from '../Services/Backend/BackendError';
 import {readDeletionStates, writeDeletionState} from '../Services/Storage/DeletionJournal';
 import {clearPlaintextCache} from '../Services/Storage/PlaintextCache';
 import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
+import {requeueAllRecords} from '../Services/Sync/SyncRepository';
 import {closeAccountDialog, setAccount} from '../Stores/Account/Actions';
 import {selectAccount} from '../Stores/Account/Selectors';
 import {setAccountScope, showToast} from '../Stores/Runtime/Actions';
 import {showAccountError} from './AccountError';
+import {removePushToken} from './PushSaga';
 import {getDependencies, reportFailure} from './SagaContext';
 import {activateScope} from './ScopeSaga';
 
@@ -27,13 +28,18 @@ export function* leaveAccountScope() {
   yield* call(() => Promise.allSettled([clearPlaintextCache(fileSystem), identity.signOut()]));
 }
 
-export function* discardCredentials(accountScope: string) {
-  const {backend} = yield* getDependencies();
-  const credentials = backend.credentialStore.getCredentials(accountScope);
-  if (!credentials) return;
-  yield* call(backend.credentialStore.removeCredentials, accountScope);
-  // Not awaited, so that sign-out works offline. No copy of the token remains, and it expires on the server.
-  revokeRefreshToken(backend.bindScope(GUEST_SCOPE), credentials.refreshToken).catch(() => undefined);
+/** Follows the server's definite rejection of the tokens. The scope's data stays on the phone. */
+export function* expireAccount(accountScope: string) {
+  const {backend, scopeManager} = yield* getDependencies();
+  yield* call(leaveAccountScope);
+  yield* put(showToast({severity: 'info', message: i18n.t('account.signOut.expired')}));
+  try {
+    // A server restored from a backup rejects newer tokens, and has lost newer records too.
+    yield* call(requeueAllRecords, (yield* call(scopeManager.openScope, accountScope)).database);
+    yield* call(backend.discardCredentials, accountScope);
+  } catch (error) {
+    console.warn('Cannot finish the sign-out; the next launch repeats it', error);
+  }
 }
 
 /** Asks the server about a deletion whose response was lost. If it took effect, the client emits `deleted`. */
@@ -50,7 +56,8 @@ export function* signOut() {
   try {
     // Without its refresh token, the phone could never learn that it has to wipe the scope.
     yield* call(probeRequestedDeletion, account.hashedUserId);
-    yield* call(discardCredentials, account.hashedUserId);
+    yield* call(removePushToken);
+    yield* call((yield* getDependencies()).backend.discardCredentials, account.hashedUserId);
   } catch (error) {
     // A rejected refresh has queued an account event, which signs the user out.
     if (hasErrorKind(error, 'unauthorised')) return;

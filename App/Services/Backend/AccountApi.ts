@@ -12,8 +12,5 @@ export const exchangeIdentityToken = (
   body: IdentityCredential & {nonce?: string},
 ) => backend.sendRequest<AuthResponse>({method: 'POST', path: `/auth/${provider}`, body});
 
-export const revokeRefreshToken = (backend: ScopedBackend, refreshToken: string) =>
-  backend.sendRequest({method: 'POST', path: '/auth/logout', body: {refreshToken}});
-
 export const deleteServerAccount = (backend: ScopedBackend) =>
   backend.sendRequest({method: 'DELETE', path: '/account'});

@@ -83,6 +83,17 @@ export function createBackendClient(services: Pick<Services, 'config' | 'keystor
     credentialStore,
     refreshTokens,
 
+    async discardCredentials(accountScope: string): Promise<void> {
+      const credentials = credentialStore.getCredentials(accountScope);
+      if (!credentials) return;
+      await credentialStore.removeCredentials(accountScope);
+      const body = {refreshToken: credentials.refreshToken};
+      // Not awaited, so that sign-out works offline. No copy of the token remains, and it expires on the server.
+      observeRejection(credentials, sendHttpRequest({method: 'POST', path: '/auth/logout', body})).catch(
+        () => undefined,
+      );
+    },
+
     /** Requests carry the tokens of `accountScope` or, for the guest scope, none. */
     bindScope: (accountScope: string): ScopedBackend => ({
       sendRequest: <Body>(request: BackendRequest) =>

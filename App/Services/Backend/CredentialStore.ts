@@ -1,5 +1,6 @@
 import type {Services} from '..';
 import type {AuthResponse} from '../../../core/contracts/auth';
+import {createTaskQueue} from '../../Helpers/TaskQueue';
 import {ScopeKeyError} from '../Storage/ScopeKey';
 
 const SECRET_NAME = 'credentials';
@@ -8,18 +9,15 @@ const INSTALLATION_MARKER_KEY = 'isInstalled';
 /** The signed-in account and its tokens, kept in the keystore. Writes run in call order. */
 export function createCredentialStore({keystore, keyValueStorage}: Pick<Services, 'keystore' | 'keyValueStorage'>) {
   let credentials: AuthResponse | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
-  function writeCredentials(nextCredentials: AuthResponse | null, canWrite = () => true): Promise<void> {
-    const result = queueTail.then(async () => {
+  const writeCredentials = (nextCredentials: AuthResponse | null, canWrite = () => true) =>
+    enqueueTask(async () => {
       if (!canWrite()) return;
       if (nextCredentials) await keystore.setSecret(SECRET_NAME, JSON.stringify(nextCredentials));
       else await keystore.removeSecret(SECRET_NAME);
       credentials = nextCredentials;
     });
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
 
   return {
     async loadCredentials(): Promise<AuthResponse | null> {

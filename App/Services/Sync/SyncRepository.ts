@@ -81,6 +81,15 @@ export const requeueRejectedItems = (database: Database): Promise<void> =>
     await clearUploadFailures(transaction);
   });
 
+/** Makes the next sync push and pull everything. The server ignores the mutations that it already has. */
+export const requeueAllRecords = (database: Database): Promise<void> =>
+  database.runTransaction(async transaction => {
+    await transaction.query("UPDATE sessions SET sync_state = 'pending'");
+    await transaction.query("UPDATE diary_entries SET sync_state = 'pending'");
+    await transaction.query('DELETE FROM remote_sessions');
+    await transaction.query('UPDATE sync_position SET cursor = 0');
+  });
+
 export async function countRecords(executor: SqlExecutor, syncState: 'pending' | 'error'): Promise<number> {
   const [{recordCount}] = await executor.query<{recordCount: number}>(
     `SELECT (SELECT count(*) FROM sessions WHERE sync_state = ?)
