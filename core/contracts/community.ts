@@ -133,3 +133,5 @@ export const moderationItemSchema = z.object({
   reports: z.array(contentReportSchema),
 });
 export type ModerationItem = z.infer<typeof moderationItemSchema>;
+
+export const getTargetId = ({post, comment}: ModerationItem): string => (comment ?? post).id;

@@ -1,3 +1,27 @@
-import {createReducer} from '@reduxjs/toolkit';
+import {createReducer, isAnyOf} from '@reduxjs/toolkit';
 
-export const feedReducer = createReducer({}, builder => builder);
+import {applyPageEvent, EMPTY_PAGED_LIST} from '../../Models/PagedList';
+import {receivePost, removeAuthor, removePost} from '../PostDetail/Actions';
+import {setAccountScope} from '../Runtime/Actions';
+import {applyFeedEvent, invalidateFeed, setFeedFilter} from './Actions';
+import {initialFeedState} from './InitialState';
+
+export const feedReducer = createReducer(initialFeedState, builder =>
+  builder
+    .addCase(setFeedFilter, (state, {payload}) => ({filter: {...state.filter, ...payload}, posts: EMPTY_PAGED_LIST}))
+    .addCase(applyFeedEvent, (state, {payload}) => {
+      state.posts = applyPageEvent(state.posts, payload, post => post.id);
+    })
+    .addCase(receivePost, ({posts}, {payload}) => {
+      posts.items = posts.items.map(post => (post.id === payload.id ? payload : post));
+    })
+    .addCase(removePost, ({posts}, {payload: postId}) => {
+      posts.items = posts.items.filter(post => post.id !== postId);
+    })
+    .addCase(removeAuthor, ({posts}, {payload: authorHash}) => {
+      posts.items = posts.items.filter(post => post.authorHash !== authorHash);
+    })
+    .addMatcher(isAnyOf(invalidateFeed, setAccountScope), state => {
+      state.posts = EMPTY_PAGED_LIST;
+    }),
+);

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, TextInput, View} from 'react-native';
+
+import {usePalette} from '../../Theme';
+import {useCommunityStyles} from './CommunityScreenStyle';
+import {POST_CATEGORIES, TEXT_LIMITS} from '../../../core/contracts/community';
+import type {FeedFilter} from '../../Stores/Feed/InitialState';
+import {ChoiceChips} from '../../Components/ChoiceChips';
+import {Icon} from '../../Components/Icon';
+import {IconButton} from '../../Components/IconButton';
+
+interface FeedFilterBarProps {
+  filter: FeedFilter;
+  onChange(changes: Partial<FeedFilter>): void;
+}
+
+export function FeedFilterBar({filter, onChange}: FeedFilterBarProps) {
+  const {t} = useTranslation();
+  const styles = useCommunityStyles();
+  const palette = usePalette();
+  const categoryOptions = POST_CATEGORIES.map(value => ({value, label: t(`community.categories.${value}`)}));
+  return (
+    <>
+      <View style={styles.searchField}>
+        <Icon name="magnify" colour="secondaryText" />
+        <TextInput
+          aria-label={t('feed.search')}
+          placeholder={t('feed.search')}
+          placeholderTextColor={palette.secondaryText}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          maxLength={TEXT_LIMITS.searchQuery.max}
+          value={filter.query}
+          onChangeText={query => onChange({query})}
+          style={styles.searchInput}
+        />
+        {filter.query !== '' && <IconButton icon="close" label={t('feed.clearSearch')} onPress={() => onChange({query: ''})} />}
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.categoryStrip}
+        contentContainerStyle={styles.categoryStripContent}
+      >
+        <ChoiceChips
+          label={t('feed.categoryFilter')}
+          options={[{value: undefined, label: t('feed.allCategories')}, ...categoryOptions]}
+          selectedValue={filter.category}
+          onSelect={category => onChange({category})}
+        />
+      </ScrollView>
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import {createThemedStyles, Spacing} from '../../Theme';
+
+export const useModerationStyles = createThemedStyles(palette => ({
+  item: {paddingTop: Spacing.md},
+  openLink: {marginLeft: 'auto'},
+  reports: {gap: Spacing.xs, paddingTop: Spacing.sm, borderTopWidth: 1, borderTopColor: palette.separator},
+  action: {flexGrow: 1},
+}));

@@ -1,0 +1,33 @@
+import {PixelRatio, StyleSheet} from 'react-native';
+
+import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
+
+export const usePostDetailStyles = createThemedStyles(palette => ({
+  post: {gap: Spacing.md, paddingBottom: Spacing.sm},
+  reaction: {
+    ...CommonStyles.touchTarget,
+    flexGrow: 1,
+    padding: Spacing.xs,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    borderRadius: Sizes.controlRadius,
+  },
+  activeReaction: {borderColor: palette.link, backgroundColor: palette.brandTint},
+  comment: {paddingBottom: Spacing.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.separator},
+  commentHeader: {...CommonStyles.row, minHeight: Sizes.touchTarget},
+  composer: {...CommonStyles.row, alignItems: 'flex-end'},
+  composerInput: {
+    ...Typography.body,
+    flex: 1,
+    minHeight: Sizes.controlHeight,
+    maxHeight: 2.5 * Sizes.controlHeight,
+    paddingHorizontal: Spacing.sm,
+    paddingVertical: Spacing.sm + Spacing.xs,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    borderRadius: Sizes.controlRadius,
+    color: palette.text,
+  },
+  emptyComposerInput: {maxHeight: Sizes.controlHeight * PixelRatio.getFontScale()},
+  sendButton: {...CommonStyles.centred, width: Sizes.touchTarget, height: Sizes.controlHeight},
+}));
