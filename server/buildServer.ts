@@ -22,6 +22,7 @@ import {registerValidation} from './validation';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+const HEALTH_CHECK_TIMEOUT_MS = 2000;
 
 export async function buildServer({logStream, ...context}: ServerContext & {logStream?: LogStream}): Promise<Server> {
   const {config, database} = context;
@@ -53,7 +54,10 @@ export async function buildServer({logStream, ...context}: ServerContext & {logS
 
   app.get(
     '/health',
-    {schema: {summary: 'Check that the database answers', response: {200: z.object({status: z.literal('ok')})}}},
+    {
+      handlerTimeout: HEALTH_CHECK_TIMEOUT_MS,
+      schema: {summary: 'Check that the database answers', response: {200: z.object({status: z.literal('ok')})}},
+    },
     async () => {
       await sql`SELECT 1`.execute(database);
       return {status: 'ok' as const};

@@ -9,6 +9,8 @@ export type Environment = Record<string, string | undefined>;
 const SECRET_HINT = 'generate one with `openssl rand -base64 32`';
 
 export const positiveIntegerSchema = z.coerce.number().int().positive();
+export const httpUrlSchema = z.url({protocol: /^https?$/});
+export const databaseUrlSchema = z.string('must be a postgresql:// URL').regex(/^postgres(ql)?:\/\//);
 export const commaSeparatedListSchema = z
   .string()
   .transform(text => text.split(/[\s,]+/).filter(Boolean))

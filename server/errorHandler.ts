@@ -12,7 +12,7 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   }
   if (statusCode === 415) return new ApiError('unsupported_media_type', 'headers.content-type: is not supported');
   if (statusCode < 500) return new ApiError('invalid_input', message);
-  if (isTransientDatabaseError(error)) {
+  if (statusCode === 503 || isTransientDatabaseError(error)) {
     return new ApiError('unavailable', 'The database is unavailable', {'retry-after': '5'});
   }
   return new ApiError('internal_error', 'Internal server error');

@@ -82,3 +82,13 @@ export async function setAccountRole(database: Database, hashedUserId: string, r
     .returning('id')
     .executeTakeFirstOrThrow(() => new Error(`No account has the hashedUserId ${hashedUserId}`));
 }
+
+export async function listModeratorHashes(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('accounts')
+    .select('hashed_user_id')
+    .where('role', '=', 'moderator')
+    .orderBy('created_at')
+    .execute();
+  return rows.map(row => row.hashed_user_id);
+}

@@ -1,4 +1,5 @@
-import {errors, type JWTPayload, jwtVerify, type JWTVerifyGetKey} from 'jose';
+import type {FastifyBaseLogger} from 'fastify';
+import {createRemoteJWKSet, errors, type JWTPayload, jwtVerify, type JWTVerifyGetKey} from 'jose';
 
 import type {IdentityProvider} from '../../core/contracts/enums';
 import {ApiError} from '../errors';
@@ -19,12 +20,22 @@ export interface VerifiedIdentity {
 
 export interface IdentityProviderClient {
   /** Rejects with an ApiError when the credential is invalid or the provider is unreachable. */
-  authenticate(credential: IdentityCredential): Promise<VerifiedIdentity>;
+  authenticate(credential: IdentityCredential, log: FastifyBaseLogger): Promise<VerifiedIdentity>;
   revokeGrant?(grant: string): Promise<void>;
 }
 
 /** Sign-in with an absent provider is refused. */
 export type IdentityProviders = Partial<Record<IdentityProvider, IdentityProviderClient>>;
+
+/** Caches the provider's keys and reloads them for an unknown key ID. An outage is a 503, not an invalid token. */
+export function createRemoteKeyResolver(jwksUrl: URL): JWTVerifyGetKey {
+  const getRemoteKey = createRemoteJWKSet(jwksUrl);
+  return (header, token) =>
+    getRemoteKey(header, token).catch(error => {
+      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
+      throw new ApiError('unavailable', `The identity provider's keys could not be loaded from ${jwksUrl.host}`);
+    });
+}
 
 /** Checks the RS256 signature, issuer, audience and expiry. */
 export async function verifyIdentityToken(

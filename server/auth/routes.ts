@@ -1,3 +1,4 @@
+import type {FastifyBaseLogger} from 'fastify';
 import {z} from 'zod';
 
 import {
@@ -27,8 +28,11 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
     account: formatAccount(account),
   });
 
-  async function signIn(provider: IdentityProvider, credential: IdentityCredential): Promise<AuthResponse> {
-    const identity = await identityProviders[provider]?.authenticate(credential);
+  async function signIn(
+    provider: IdentityProvider,
+    {body, log}: {body: IdentityCredential; log: FastifyBaseLogger},
+  ): Promise<AuthResponse> {
+    const identity = await identityProviders[provider]?.authenticate(body, log);
     if (!identity) throw new ApiError('unauthorized', `The identity provider "${provider}" is not configured`);
     return database.transaction().execute(async transaction => {
       const account = await upsertAccount(transaction, config, provider, identity);
@@ -39,7 +43,7 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
   app.post(
     '/auth/google',
     {schema: {summary: 'Sign in with a Google identity token', body: googleSignInRequestSchema, response}},
-    ({body}) => signIn('google', body),
+    request => signIn('google', request),
   );
 
   app.post(
@@ -51,9 +55,9 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
   app.post(
     '/auth/apple',
     {schema: {summary: 'Sign in with an Apple identity token', body: appleSignInRequestSchema, response}},
-    async ({body}) => {
-      await consumeNonce(database, body.nonce);
-      return signIn('apple', body);
+    async request => {
+      await consumeNonce(database, request.body.nonce);
+      return signIn('apple', request);
     },
   );
 

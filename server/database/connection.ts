@@ -13,7 +13,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const TRANSIENT_SQL_STATE = /^(08|40|53|57|58|25006)/;
 /** pg and Kysely give these errors no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout)|is not queryable|been discarded/;
+  /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable|been discarded/;
 
 export function createDatabase(databaseUrl: string, poolOptions: PoolConfig = {}): Database {
   const typeOverrides = new TypeOverrides();

@@ -29,12 +29,13 @@ export async function up(database: Database): Promise<void> {
 
     CREATE TABLE auth_nonces (nonce_hash bytea PRIMARY KEY, expires_at timestamptz NOT NULL);
 
+    CREATE TABLE key_fingerprint (is_only_row boolean PRIMARY KEY CHECK (is_only_row), fingerprint bytea NOT NULL);
+
     CREATE TABLE push_tokens (
-      token_hash bytea NOT NULL,
+      token_hash bytea PRIMARY KEY,
       account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
       token text NOT NULL,
-      registered_at timestamptz NOT NULL DEFAULT now(),
-      PRIMARY KEY (token_hash)
+      registered_at timestamptz NOT NULL DEFAULT now()
     );
     CREATE INDEX ON push_tokens (account_id);
   `.execute(database);
