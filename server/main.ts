@@ -1,4 +1,5 @@
 import {Socket} from 'node:net';
+import {setInterval} from 'node:timers';
 
 import closeWithGrace from 'close-with-grace';
 import {z} from 'zod';

@@ -1,3 +1,5 @@
+import {clearInterval, setInterval} from 'node:timers';
+
 import {sql} from 'kysely';
 
 import type {Server} from '../context';
