@@ -3,6 +3,7 @@ import {decodeAdpcmBlock, getBlockPeak, getBlockSampleCount} from '../../../core
 import {applyGain, computeGainEnvelope} from '../../../core/audio/gain';
 import {encodeWavHeader, getPcmBytes} from '../../../core/audio/wav';
 import type {AudioPlayer} from '../AudioPlaybackService';
+import {tryRemovePath} from '../Storage/FileRemoval';
 import {createPlaintextDirectory} from '../Storage/PlaintextCache';
 import type {RecordingReader, SegmentCursor} from './RecordingReader';
 
@@ -75,10 +76,6 @@ export function createPlaybackQueue(
     return {window: {startSec, endSec: nextStartSec, player, path}, hasSkippedDamage};
   }
 
-  /** A file that cannot be removed now is removed with the plaintext cache at the next launch. */
-  const removePlaintext = (path: string) =>
-    fileSystem.removePath(path).catch(error => console.warn(`Cannot remove ${path}`, error));
-
   return {
     /** `window` is null after the last. Each call must settle before the next. */
     loadNextWindow() {
@@ -90,7 +87,7 @@ export function createPlaybackQueue(
     releaseWindow({player, path}: PlaybackWindow): void {
       player.release();
       players.delete(player);
-      void removePlaintext(path);
+      void tryRemovePath(fileSystem, path);
     },
 
     /** Silences playback at once, then removes every decoded file. Never rejects. */
@@ -99,7 +96,7 @@ export function createPlaybackQueue(
       players.forEach(player => player.release());
       await pendingLoad;
       players.forEach(player => player.release());
-      if (directory) await removePlaintext(directory);
+      if (directory) await tryRemovePath(fileSystem, directory);
     },
   };
 }

@@ -33,6 +33,15 @@ async function getSessionRecording(executor: SqlExecutor, sessionId: string): Pr
   return recording ?? null;
 }
 
+/** `localByteLength` counts only the recordings that are on this device. */
+export async function sumRecordingByteLengths(executor: SqlExecutor) {
+  const [sums] = await executor.query<{totalByteLength: number; localByteLength: number}>(
+    `SELECT total(byte_length) AS totalByteLength, total(byte_length * (audio_local_path IS NOT NULL)) AS localByteLength
+     FROM recordings JOIN sessions ON sessions.id = session_id`,
+  );
+  return sums;
+}
+
 export async function saveRecording(executor: SqlExecutor, {id, sessionId, key, byteLength}: Recording) {
   await executor.query('INSERT OR REPLACE INTO recordings (id, session_id, key, byte_length) VALUES (?, ?, ?, ?)', [
     id,

@@ -1,0 +1,3 @@
+import type {RootState} from '..';
+
+export const selectDataExport = (state: RootState) => state.dataExport;
