@@ -1,5 +1,99 @@
-import {all} from 'typed-redux-saga';
+import {buffers} from 'redux-saga';
+import {actionChannel, call, delay, put, race, select, take, takeEvery, takeLatest} from 'typed-redux-saga';
+
+import {getBackendErrorMessage} from '../Helpers/BackendErrorMessage';
+import {i18n} from '../Localization';
+import type {ScopedBackend} from '../Services/Backend/BackendClient';
+import {BackendError, hasErrorCode, hasErrorKind} from '../Services/Backend/BackendError';
+import {deleteMapPoint, sendMapPoint} from '../Services/Backend/MapApi';
+import {
+  confirmShare,
+  confirmWithdrawal,
+  listPendingShares,
+  listPendingWithdrawals,
+  listUnconfirmedSessionIds,
+  queueSessionShare,
+  queueWithdrawal,
+  type PendingShare,
+} from '../Services/Storage/MapSharingRepository';
+import {GUEST_SCOPE, type ScopeStorage} from '../Services/Storage/ScopeStorage';
+import {invalidateMapCache} from '../Stores/MapCache/Actions';
+import {setSharingFailure, setSharingQueue, shareSession, withdrawShare} from '../Stores/MapSharing/Actions';
+import {notifyDataChange, setForeground, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
+import {selectAccountScope, selectIsOnline} from '../Stores/Runtime/Selectors';
+import {getActiveBackend} from './BackendAccess';
+import {getActiveStorage, reportFailure} from './SagaContext';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+function* publishQueue() {
+  const {database} = yield* getActiveStorage();
+  const sharingSessionIds = yield* call(listUnconfirmedSessionIds, database);
+  const withdrawals = yield* call(listPendingWithdrawals, database);
+  yield* put(setSharingQueue({sharingSessionIds, withdrawingSessionIds: withdrawals.map(point => point.sessionId)}));
+}
+
+function* changeQueue(change: (storage: ScopeStorage) => Promise<unknown>) {
+  try {
+    yield* call(change, yield* getActiveStorage());
+    yield* publishQueue();
+    yield* put(notifyDataChange({origin: 'local'}));
+  } catch (error) {
+    yield* reportFailure(i18n.t('common.saveFailed'), error);
+  }
+}
+
+function* sendShare(storage: ScopeStorage, backend: ScopedBackend, share: PendingShare) {
+  try {
+    yield* call(sendMapPoint, backend, share.pointId, share.point);
+    yield* call(confirmShare, storage.database, share);
+    yield* put(invalidateMapCache());
+  } catch (error) {
+    if (!hasErrorKind(error, 'invalid', 'forbidden', 'conflict')) throw error;
+    yield* call(queueWithdrawal, storage, share);
+    yield* put(notifyDataChange({origin: 'local'}));
+    if (hasErrorCode(error, 'point_withdrawn')) return;
+    const message = hasErrorKind(error, 'invalid') ? i18n.t('mapSharing.refused') : getBackendErrorMessage(error);
+    yield* put(showToast({severity: 'error', message}));
+  }
+}
+
+/** Withdrawals go first: the daily limit on shares must not delay them. */
+function* sendQueue() {
+  const storage = yield* getActiveStorage();
+  const backend = yield* getActiveBackend();
+  for (const {pointId} of yield* call(listPendingWithdrawals, storage.database)) {
+    yield* call(deleteMapPoint, backend, pointId);
+    yield* call(confirmWithdrawal, storage.database, pointId);
+    yield* put(invalidateMapCache());
+  }
+  for (const share of yield* call(listPendingShares, storage.database)) yield* sendShare(storage, backend, share);
+}
+
+function getRetryDelayMs(error: unknown, failureCount: number): number {
+  const backoffMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1));
+  const retryAt = error instanceof BackendError ? error.retryAt : undefined;
+  return Math.max(backoffMs, (retryAt ?? 0) - Date.now());
+}
 
 export function* watchMapSharingRequests() {
-  yield* all([]);
+  if ((yield* select(selectAccountScope)) === GUEST_SCOPE) return;
+  yield* takeEvery(shareSession, ({payload}) => changeQueue(storage => queueSessionShare(storage, payload)));
+  yield* takeEvery(withdrawShare, ({payload}) => changeQueue(storage => queueWithdrawal(storage, payload)));
+  yield* takeLatest([notifyDataChange, setSharingFailure], publishQueue);
+
+  const triggers = yield* actionChannel([notifyDataChange, setNetworkStatus, setForeground], buffers.sliding(1));
+  for (let failureCount = 0; ; ) {
+    try {
+      if (yield* select(selectIsOnline)) yield* sendQueue();
+      failureCount = 0;
+      yield* put(setSharingFailure(null));
+      yield* take(triggers);
+    } catch (error) {
+      failureCount += 1;
+      yield* put(setSharingFailure(getBackendErrorMessage(error)));
+      yield* race([take(triggers), delay(getRetryDelayMs(error, failureCount))]);
+    }
+  }
 }

@@ -3,6 +3,14 @@ export interface Coordinates {
   lon: number;
 }
 
+/** `west > east` means that the box crosses the antimeridian. */
+export interface BoundingBox {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
 /** A cell's height in degrees of latitude: about 100 m. */
 export const CELL_SIZE_DEG = 0.0009;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -30,16 +38,32 @@ export function computeCellId({lat, lon}: Coordinates): string {
   return `${row}:${computeColumn(row, lon)}`;
 }
 
+export function parseCellId(cellId: string): {row: number; column: number} {
+  const [row, column] = cellId.split(':');
+  return {row: Number(row), column: Number(column)};
+}
+
 /** True for the canonical ID of a cell that contains a valid position. */
 export function isValidCellId(cellId: string): boolean {
   if (!CELL_ID_PATTERN.test(cellId)) return false;
-  const [row, column] = cellId.split(':').map(Number);
+  const {row, column} = parseCellId(cellId);
   return row >= MIN_ROW && row <= MAX_ROW && column >= computeColumn(row, -180) && column <= computeColumn(row, 180);
 }
 
 export function getCellCentre(cellId: string): Coordinates {
-  const [row, column] = cellId.split(':').map(Number);
+  const {row, column} = parseCellId(cellId);
   // The antimeridian truncates the first and last cell of each row.
   const lon = clamp(((column + 0.5) * CELL_SIZE_DEG) / getRowScale(row), -180, 180);
   return {lat: roundCoordinate(getRowCentreLat(row)), lon: roundCoordinate(lon)};
+}
+
+/** The bounds of the cells from `firstColumn` to `lastColumn`, inclusive. */
+export function getCellRunBounds(row: number, firstColumn: number, lastColumn: number): BoundingBox {
+  const widthDeg = CELL_SIZE_DEG / getRowScale(row);
+  return {
+    west: Math.max(-180, firstColumn * widthDeg),
+    south: row * CELL_SIZE_DEG,
+    east: Math.min(180, (lastColumn + 1) * widthDeg),
+    north: (row + 1) * CELL_SIZE_DEG,
+  };
 }

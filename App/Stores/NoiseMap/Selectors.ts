@@ -1,0 +1,43 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import type {RootState} from '..';
+import {computeCellId} from '../../../core/geo/cell';
+import {clusterCells} from '../../../core/geo/clustering';
+import {computeShadedAreas} from '../../../core/geo/shading';
+import {getViewportBounds} from '../../../core/geo/viewport';
+
+export const selectCamera = (state: RootState) => state.noiseMap.camera;
+export const selectCellsStatus = (state: RootState) => state.noiseMap.cellsStatus;
+export const selectAreCellsStale = (state: RootState) => state.noiseMap.isStale;
+export const selectUserPosition = (state: RootState) => state.noiseMap.userPosition;
+export const selectIsLocating = (state: RootState) => state.noiseMap.isLocating;
+export const selectSelectedCellId = (state: RootState) => state.noiseMap.selectedCellId;
+export const selectCellDetail = (state: RootState) => state.noiseMap.cellDetail;
+export const selectPickingAreaName = (state: RootState) => state.noiseMap.pickingAreaName;
+export const selectComparison = (state: RootState) => state.noiseMap.comparison;
+
+export const selectViewport = createSelector(
+  [selectCamera, (state: RootState) => state.noiseMap.viewSize],
+  (camera, viewSize) => camera && viewSize && {...camera, ...viewSize},
+);
+
+/** Another period's cells remain only while their replacement loads. */
+const selectVisibleSnapshot = ({mapCache: {snapshot, period}, noiseMap}: RootState) =>
+  snapshot?.period === period || noiseMap.cellsStatus === 'loading' ? snapshot : null;
+
+export const selectClusters = createSelector([selectVisibleSnapshot, selectViewport], (snapshot, viewport) =>
+  snapshot && viewport ? clusterCells(snapshot.cells, viewport) : [],
+);
+
+export const selectShadedAreas = createSelector([selectVisibleSnapshot, selectViewport], (snapshot, viewport) =>
+  snapshot && viewport ? computeShadedAreas(snapshot, getViewportBounds(viewport)) : [],
+);
+
+/** The selected cell as the latest snapshot has it, for when its details cannot be fetched. */
+export const selectCachedSelectedCell = createSelector(
+  [selectVisibleSnapshot, selectSelectedCellId],
+  (snapshot, cellId) =>
+    snapshot?.cells.find(
+      cell => cell.cellCount === 1 && computeCellId({lat: cell.centreLat, lon: cell.centreLon}) === cellId,
+    ),
+);
