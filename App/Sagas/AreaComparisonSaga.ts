@@ -26,8 +26,8 @@ function* fetchAreaLevels(cellId: string | null) {
 export function* compareAreas() {
   const pinnedCellIds = yield* select(selectPinnedCellIds);
   try {
-    const areas = yield* all({A: call(fetchAreaLevels, pinnedCellIds.A), B: call(fetchAreaLevels, pinnedCellIds.B)});
-    yield* put(setComparison({status: 'ready', areas}));
+    const [A, B] = yield* all([call(fetchAreaLevels, pinnedCellIds.A), call(fetchAreaLevels, pinnedCellIds.B)]);
+    yield* put(setComparison({status: 'ready', areas: {A, B}}));
   } catch (error) {
     yield* put(setComparison({status: 'failed', message: getBackendErrorMessage(error)}));
   }

@@ -56,7 +56,9 @@ export function* initialiseCamera(cellId: string | undefined) {
 
 export function* requestUserPosition() {
   if (!(yield* ensurePermission('location'))) {
-    yield* put(showToast({severity: 'info', message: i18n.t('map.locationRefused'), pressAction: openSystemSettings()}));
+    yield* put(
+      showToast({severity: 'info', message: i18n.t('map.locationRefused'), pressAction: openSystemSettings()}),
+    );
   } else if (!(yield* moveToUser())) {
     yield* put(showToast({severity: 'error', message: i18n.t('map.locationUnavailable')}));
   }

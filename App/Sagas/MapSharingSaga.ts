@@ -2,9 +2,10 @@ import {buffers} from 'redux-saga';
 import {actionChannel, call, delay, put, race, select, take, takeEvery, takeLatest} from 'typed-redux-saga';
 
 import {getBackendErrorMessage} from '../Helpers/BackendErrorMessage';
+import {computeBackoffMs} from '../Helpers/Backoff';
 import {i18n} from '../Localization';
 import type {ScopedBackend} from '../Services/Backend/BackendClient';
-import {BackendError, hasErrorCode, hasErrorKind} from '../Services/Backend/BackendError';
+import {hasErrorCode, hasErrorKind} from '../Services/Backend/BackendError';
 import {deleteMapPoint, sendMapPoint} from '../Services/Backend/MapApi';
 import {
   confirmShare,
@@ -23,9 +24,6 @@ import {notifyDataChange, setForeground, setNetworkStatus, showToast} from '../S
 import {selectAccountScope, selectIsOnline} from '../Stores/Runtime/Selectors';
 import {getActiveBackend} from './BackendAccess';
 import {getActiveStorage, reportFailure} from './SagaContext';
-
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 function* publishQueue() {
   const {database} = yield* getActiveStorage();
@@ -71,12 +69,6 @@ function* sendQueue() {
   for (const share of yield* call(listPendingShares, storage.database)) yield* sendShare(storage, backend, share);
 }
 
-function getRetryDelayMs(error: unknown, failureCount: number): number {
-  const backoffMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1));
-  const retryAt = error instanceof BackendError ? error.retryAt : undefined;
-  return Math.max(backoffMs, (retryAt ?? 0) - Date.now());
-}
-
 export function* watchMapSharingRequests() {
   if ((yield* select(selectAccountScope)) === GUEST_SCOPE) return;
   yield* takeEvery(shareSession, ({payload}) => changeQueue(storage => queueSessionShare(storage, payload)));
@@ -84,16 +76,15 @@ export function* watchMapSharingRequests() {
   yield* takeLatest([notifyDataChange, setSharingFailure], publishQueue);
 
   const triggers = yield* actionChannel([notifyDataChange, setNetworkStatus, setForeground], buffers.sliding(1));
-  for (let failureCount = 0; ; ) {
+  for (let retryCount = 0; ;) {
     try {
       if (yield* select(selectIsOnline)) yield* sendQueue();
-      failureCount = 0;
+      retryCount = 0;
       yield* put(setSharingFailure(null));
       yield* take(triggers);
     } catch (error) {
-      failureCount += 1;
       yield* put(setSharingFailure(getBackendErrorMessage(error)));
-      yield* race([take(triggers), delay(getRetryDelayMs(error, failureCount))]);
+      yield* race([take(triggers), delay(computeBackoffMs(retryCount++, error))]);
     }
   }
 }

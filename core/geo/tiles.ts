@@ -59,7 +59,8 @@ export function getTileRunBounds(tileLevel: number, row: number, firstColumn: nu
 export function alignBoxToTiles(box: BoundingBox): BoundingBox {
   const mask = (1 << (computeTileSpan(box).tileLevel + ALIGNMENT_LEVEL_COUNT)) - 1;
   // Each edge is the middle of a level-0 tile, where rounding cannot select a neighbour.
-  const getEdge = (index: number, limit: number) => clamp(roundCoordinate((index + 0.5) * CELL_SIZE_DEG), -limit, limit);
+  const getEdge = (index: number, limit: number) =>
+    clamp(roundCoordinate((index + 0.5) * CELL_SIZE_DEG), -limit, limit);
   const west = getEdge(computeTileColumn(box.west) & ~mask, 180);
   const east = getEdge(computeTileColumn(box.east) | mask, 180);
   const coversAllLongitudes = box.west > box.east && west <= east;

@@ -34,7 +34,8 @@ export function projectLatitude(lat: number): number {
   return 0.5 - Math.atanh(sine) / (2 * Math.PI);
 }
 
-export const unprojectLatitude = (y: number): number => Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS_PER_DEGREE;
+export const unprojectLatitude = (y: number): number =>
+  Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS_PER_DEGREE;
 
 export const constrainCamera = ({lat, lon, zoom}: Camera): Camera => ({
   lat: clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT),

@@ -21,7 +21,10 @@ export const queueSessionShare = (storage: ScopeStorage, sessionId: string): Pro
     const session = await getSession(transaction, sessionId);
     if (storage.accountScope === GUEST_SCOPE || !session?.cellId) return false;
     if (session.mapPointId === null) {
-      await applySessionChanges(storage, transaction, sessionId, {shared: true, mapPointId: storage.crypto.createUuid()});
+      await applySessionChanges(storage, transaction, sessionId, {
+        shared: true,
+        mapPointId: storage.crypto.createUuid(),
+      });
     }
     return true;
   });

@@ -1,0 +1,19 @@
+import {randomUUID} from 'node:crypto';
+
+import {computeCellId, getCellCentre} from '../../../core/geo/cell';
+import {waitUntil} from '../../support/waitUntil';
+
+export function createPointBody(position, fields = {}) {
+  const cellId = computeCellId(position);
+  const {lat, lon} = getCellCentre(cellId);
+  return {cellId, centreLat: lat, centreLon: lon, avgLeqDb: 50, maxDb: 130, hour: '2025-03-01T03:00:00.000Z', ...fields};
+}
+
+export const sharePoint = (account, position, fields = {}, pointId: string = randomUUID()) =>
+  account.request('POST', '/map/points', {
+    body: createPointBody(position, fields),
+    headers: {'idempotency-key': pointId},
+  });
+
+export const waitForRollUps = ({database}) =>
+  waitUntil(async () => !(await database.selectFrom('map_dirty_tiles').select('id').executeTakeFirst()));
