@@ -1,7 +1,8 @@
 import {RADIANS_PER_DEGREE, type BoundingBox, type Coordinates} from './cell';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const CIRCLE_VERTEX_COUNT = 64;
 
 /** Maps any longitude into [-180, 180). */
 export const wrapLongitude = (lon: number): number => lon - 360 * Math.floor((lon + 180) / 360);
@@ -14,14 +15,20 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latTerm + lonScale * lonTerm)));
 }
 
-/** The box around a circle that is small relative to its distance from the poles. */
-export function getCircleBounds({lat, lon}: Coordinates, radiusM: number): BoundingBox {
-  const latRadius = radiusM / METRES_PER_DEGREE;
-  const lonRadius = latRadius / Math.cos(lat * RADIANS_PER_DEGREE);
-  return {
-    west: wrapLongitude(lon - lonRadius),
-    south: lat - latRadius,
-    east: wrapLongitude(lon + lonRadius),
-    north: lat + latRadius,
-  };
+/** Valid for offsets that are small relative to the distance from the poles. */
+const offsetPosition = ({lat, lon}: Coordinates, eastM: number, northM: number): Coordinates => ({
+  lat: lat + northM / METRES_PER_DEGREE,
+  lon: lon + eastM / METRES_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE),
+});
+
+export function getCircleBounds(centre: Coordinates, radiusM: number): BoundingBox {
+  const {lat: south, lon: west} = offsetPosition(centre, -radiusM, -radiusM);
+  const {lat: north, lon: east} = offsetPosition(centre, radiusM, radiusM);
+  return {west: wrapLongitude(west), south, east: wrapLongitude(east), north};
 }
+
+export const getCircleVertices = (centre: Coordinates, radiusM: number): Coordinates[] =>
+  Array.from({length: CIRCLE_VERTEX_COUNT}, (_, index) => {
+    const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
+    return offsetPosition(centre, radiusM * Math.cos(angle), radiusM * Math.sin(angle));
+  });

@@ -16,7 +16,15 @@ export async function deleteMapData(transaction: Database, accountId: string): P
 export async function exportMapData(transaction: Database, accountId: string) {
   const mapPoints = await transaction
     .selectFrom('map_points')
-    .select(['id', cellIdColumn, 'avg_leq_db as avgLeqDb', 'max_db as maxDb', 'hour', 'period', 'created_at as sharedAt'])
+    .select([
+      'id',
+      cellIdColumn,
+      'avg_leq_db as avgLeqDb',
+      'max_db as maxDb',
+      'hour',
+      'period',
+      'created_at as sharedAt',
+    ])
     .where('account_id', '=', accountId)
     .orderBy('created_at')
     .execute();

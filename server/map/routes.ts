@@ -94,7 +94,8 @@ export function registerMapRoutes(app: Server, {database}: ServerContext): void 
         response: {200: mapCellsSchema},
       },
     },
-    async ({query}, reply) => sendCacheableJson(reply, await loadCellsJson(database, query.bbox, query.period ?? 'all')),
+    async ({query}, reply) =>
+      sendCacheableJson(reply, await loadCellsJson(database, query.bbox, query.period ?? 'all')),
   );
 
   app.get(

@@ -9,13 +9,11 @@ export type CellsStatus = 'loading' | 'ready' | 'unavailable';
 
 export type CellDetailState = {status: 'loading' | 'empty' | 'failed'} | {status: 'ready'; cell: MapCellDetail};
 
-export type AreaLevels = Record<PeriodFilter, AreaLevel | null>;
+/** An area is null without a pin or without readings. */
+export type PeriodComparison = {period: PeriodFilter} & Record<AreaName, AreaLevel | null>;
 
 export type ComparisonState =
-  | {status: 'loading'}
-  | {status: 'failed'; message: string}
-  /** An area without a pin is null. */
-  | {status: 'ready'; areas: Record<AreaName, AreaLevels | null>};
+  {status: 'loading'} | {status: 'failed'; message: string} | {status: 'ready'; periods: PeriodComparison[]};
 
 interface NoiseMapState {
   camera: Camera | null;

@@ -6,7 +6,15 @@ import {waitUntil} from '../../support/waitUntil';
 export function createPointBody(position, fields = {}) {
   const cellId = computeCellId(position);
   const {lat, lon} = getCellCentre(cellId);
-  return {cellId, centreLat: lat, centreLon: lon, avgLeqDb: 50, maxDb: 130, hour: '2025-03-01T03:00:00.000Z', ...fields};
+  return {
+    cellId,
+    centreLat: lat,
+    centreLon: lon,
+    avgLeqDb: 50,
+    maxDb: 130,
+    hour: '2025-03-01T03:00:00.000Z',
+    ...fields,
+  };
 }
 
 export const sharePoint = (account, position, fields = {}, pointId: string = randomUUID()) =>

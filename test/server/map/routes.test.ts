@@ -32,7 +32,13 @@ test('publishes only the derived centre, and hides the count below three reading
   await sharePoint(member, SEOUL, {avgLeqDb: 60, hour: '2025-03-02T12:00:00+09:00'});
 
   const {lat, lon} = getCellCentre('41744:111826');
-  const cell = {cellId: '41744:111826', centreLat: lat, centreLon: lon, lastAt: '2025-03-02T03:00:00.000Z', cellCount: 1};
+  const cell = {
+    cellId: '41744:111826',
+    centreLat: lat,
+    centreLon: lon,
+    lastAt: '2025-03-02T03:00:00.000Z',
+    cellCount: 1,
+  };
   expect((await server.request('GET', `/map/cells?bbox=${SEOUL_BOX}`)).body).toEqual({
     tileLevel: 0,
     cells: [{...cell, avgDb: 57, count: null}],
@@ -77,7 +83,12 @@ test("assigns periods in the cell's time zone, with daylight saving", async () =
   await sharePoint(member, chicago, {avgLeqDb: 60, hour: '2025-07-15T12:00:00Z'}); // 07:00 CDT
   expect(mapCellDetailSchema.parse((await getCell(chicago)).body).periods).toEqual({day: 60, evening: null, night: 30});
 
-  for (const [localHour, avgLeqDb] of [[18, 70], [19, 50], [22, 50], [23, 35]]) {
+  for (const [localHour, avgLeqDb] of [
+    [18, 70],
+    [19, 50],
+    [22, 50],
+    [23, 35],
+  ]) {
     await sharePoint(member, SEOUL, {avgLeqDb, hour: `2025-03-01T${localHour}:00:00+09:00`});
   }
   expect((await getCell(SEOUL)).body.periods).toEqual({day: 70, evening: 50, night: 35});
@@ -87,7 +98,14 @@ test("assigns periods in the cell's time zone, with daylight saving", async () =
 });
 
 test('serves southern, western, polar, antimeridian and whole-world boxes', async () => {
-  const positions = [[-16.8, 179.999], [-16.8, -179.999], [-16.81, 180], [-34.6, -58.4], [90, 0], [-90, -180]];
+  const positions = [
+    [-16.8, 179.999],
+    [-16.8, -179.999],
+    [-16.81, 180],
+    [-34.6, -58.4],
+    [90, 0],
+    [-90, -180],
+  ];
   for (const [lat, lon] of positions) expect((await sharePoint(member, {lat, lon})).status).toBe(200);
   await waitForRollUps(server);
 
@@ -112,7 +130,13 @@ test('refuses invalid input with the name of the field', async () => {
     avgLeqDb: [19.9, 130.1, '50'],
     maxDb: [130.1, 49],
     centreLat: [91],
-    hour: ['2025-03-01T03:30:00Z', '2025-03-01T03:00:00+05:30', '2025-02-30T03:00:00Z', '0000-01-01T00:00:00Z', inThreeHours],
+    hour: [
+      '2025-03-01T03:30:00Z',
+      '2025-03-01T03:00:00+05:30',
+      '2025-02-30T03:00:00Z',
+      '0000-01-01T00:00:00Z',
+      inThreeHours,
+    ],
     lat: [37.5],
   };
   const expectRefusal = (response, field) =>
