@@ -8,3 +8,7 @@ export interface DeviceCalibration {
   deviceModel: string;
   updatedAt: number;
 }
+
+export type CalibrationSetting = Pick<DeviceCalibration, 'offsetDb' | 'method'>;
+
+export const NO_CALIBRATION: CalibrationSetting = {offsetDb: 0, method: 'none'};

@@ -1,3 +1,5 @@
+export const LIVE_GRAPH_DURATION_SEC = 60;
+
 export type AudioMode = 'off' | 'continuous' | 'events';
 
 export interface NightPlan {

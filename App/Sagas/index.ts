@@ -19,6 +19,7 @@ import {watchPermissionRequests} from './PermissionSaga';
 import {watchPlaybackRequests} from './PlaybackSaga';
 import {watchPushRequests} from './PushSaga';
 import {watchReportRequests} from './ReportSaga';
+import {removeOrphanFiles} from './ScopeSaga';
 import {watchSessionDetailRequests} from './SessionDetailSaga';
 import {watchSyncRequests} from './SyncSaga';
 
@@ -36,6 +37,7 @@ const GLOBAL_WATCHERS: Saga[] = [
 
 /** Cancelled and restarted when the account scope changes, so that no result reaches another scope's state. */
 const SCOPE_WATCHERS: Saga[] = [
+  removeOrphanFiles,
   watchCalibrationRequests,
   watchHistoryRequests,
   watchSessionDetailRequests,

@@ -1,4 +1,6 @@
 export const CAPTURE_SAMPLE_RATE_HZ = 48_000;
+/** This long without chunks, or with only zeros, means that the microphone is unavailable or muted. */
+export const CAPTURE_TIMEOUT_SEC = 10;
 
 export interface CaptureListener {
   /** Mono 16-bit PCM at CAPTURE_SAMPLE_RATE_HZ, of any length. The listener owns `samples`. */

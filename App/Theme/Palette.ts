@@ -63,3 +63,18 @@ export const DarkPalette: Palette = {
   onFill: '#101010',
   bands: {quiet: '#5FD397', moderate: '#EBC45C', loud: '#FF9D62', very_loud: '#FF8AA5'},
 };
+
+/** Used during an overnight measurement: no large bright area, on a black that turns OLED pixels off. */
+export const DimPalette: Palette = {
+  ...DarkPalette,
+  brand: '#10282D',
+  onBrand: '#8FA3A8',
+  brandTint: '#050C0E',
+  link: '#4A8E9B',
+  background: '#000000',
+  text: '#97A0A3',
+  secondaryText: '#838F93',
+  separator: '#1A2123',
+  disabled: '#12181A',
+  bands: {quiet: '#45996D', moderate: '#A38840', loud: '#BA7348', very_loud: '#BE6A7E'},
+};

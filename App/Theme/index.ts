@@ -1,5 +1,5 @@
 export {CommonStyles} from './CommonStyles';
-export {DarkPalette, LightPalette, type Palette} from './Palette';
+export {DarkPalette, DimPalette, LightPalette, type Palette} from './Palette';
 export {Sizes, Spacing} from './Spacing';
 export {createThemedStyles, PaletteContext, usePalette} from './ThemeHooks';
 export {FontFamilies, Typography} from './Typography';

@@ -13,6 +13,9 @@ export const sanitiseText = (text: string): string =>
     .replaceAll('\0', '')
     .trim();
 
+export const truncateText = (text: string, maxCharacterCount: number): string =>
+  Array.from(text.trim()).slice(0, maxCharacterCount).join('');
+
 export function createTextSchema(minCharacterCount: number, maxCharacterCount: number) {
   return z
     .string()

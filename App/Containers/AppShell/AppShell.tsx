@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {DarkPalette, usePalette} from '../../Theme';
+import {LightPalette, usePalette} from '../../Theme';
 import type {SagaDependencies} from '../../Sagas/SagaContext';
 import {retryLaunch} from '../../Stores/Runtime/Actions';
 import {selectLaunchStatus} from '../../Stores/Runtime/Selectors';
@@ -25,7 +25,7 @@ export function AppShell({navigation}: Pick<SagaDependencies, 'navigation'>) {
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
-      dark: palette === DarkPalette,
+      dark: palette !== LightPalette,
       colors: {
         primary: palette.link,
         background: palette.background,

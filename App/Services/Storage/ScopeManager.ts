@@ -1,4 +1,5 @@
 import type {Services} from '..';
+import {recoverSessions} from './CheckpointRepository';
 import {createDatabase} from './Database';
 import {migrateDatabase} from './Migrations';
 import {getScopeKeyName, loadScopeKey} from './ScopeKey';
@@ -9,13 +10,16 @@ const ACCOUNT_SCOPE_PATTERN = /^(guest|[0-9a-f]{64})$/;
 type StorageServices = Pick<Services, 'crypto' | 'databaseDriver' | 'fileSystem' | 'keystore'>;
 
 export interface ScopeManager {
-  /** The first call for a scope also migrates it. A scope then stays open, since a measurement may still write to it. */
+  /** The first call for a scope migrates and recovers it. It then stays open: a measurement may still write to it. */
   openScope(accountScope: string): Promise<ScopeStorage>;
   /** Deletes the scope's database, files and key. Safe to repeat after a crash. */
   wipeScope(accountScope: string): Promise<void>;
 }
 
-export function createScopeManager(services: StorageServices): ScopeManager {
+export function createScopeManager(
+  services: StorageServices,
+  onRecovery?: (sessionCount: number) => void,
+): ScopeManager {
   const {crypto, databaseDriver, fileSystem, keystore} = services;
   const storageByScope = new Map<string, Promise<ScopeStorage>>();
 
@@ -35,11 +39,19 @@ export function createScopeManager(services: StorageServices): ScopeManager {
     try {
       if (!connection.isEncrypted) throw new Error(`Database ${location.name} is not encrypted`);
       await migrateDatabase(database);
-      return {accountScope, directory: location.directory, database, fileSystem, crypto};
     } catch (error) {
       await database.close();
       throw error;
     }
+    const storage = {accountScope, directory: location.directory, database, fileSystem, crypto};
+    try {
+      const sessionCount = await recoverSessions(storage);
+      if (sessionCount > 0) onRecovery?.(sessionCount);
+    } catch (error) {
+      // On a full disk the checkpoints remain for the next launch, and the user can still delete sessions.
+      console.warn(`Cannot recover the sessions of ${location.name}`, error);
+    }
+    return storage;
   }
 
   return {

@@ -1,6 +1,7 @@
 import {createAction} from '@reduxjs/toolkit';
 
 import type {AudioMode, LiveReading, NightPlan} from '../../Models/Measurement';
+import type {CalibrationSetting} from '../../Models/DeviceCalibration';
 import type {LocationStatus, MeasurementStatus, RecordingStatus} from './InitialState';
 
 export const startMeasurement = createAction('measurement/startMeasurement');
@@ -13,7 +14,11 @@ export const setShouldShare = createAction<boolean>('measurement/setShouldShare'
 export const setSpectrumVisible = createAction<boolean>('measurement/setSpectrumVisible');
 
 export const setMeasurementStatus = createAction<MeasurementStatus>('measurement/setMeasurementStatus');
-export const setNight = createAction<NightPlan | null>('measurement/setNight');
+export const setRunDetails = createAction<{
+  accountScope: string;
+  night: NightPlan | null;
+  calibration: CalibrationSetting;
+}>('measurement/setRunDetails');
 export const setReading = createAction<LiveReading>('measurement/setReading');
 export const setSpectrum = createAction<readonly number[]>('measurement/setSpectrum');
 export const setRecordingStatus = createAction<RecordingStatus>('measurement/setRecordingStatus');

@@ -5,15 +5,16 @@ import {
   setCheckpointFailed,
   setLocationStatus,
   setMeasurementStatus,
-  setNight,
   setNote,
   setReading,
   setRecordingStatus,
+  setRunDetails,
   setShouldShare,
   setSpectrum,
   setSpectrumVisible,
+  stopMeasurement,
 } from './Actions';
-import {initialMeasurementState} from './InitialState';
+import {CAPTURING_STATUSES, initialMeasurementState} from './InitialState';
 
 export const measurementReducer = createReducer(initialMeasurementState, builder =>
   builder
@@ -22,7 +23,10 @@ export const measurementReducer = createReducer(initialMeasurementState, builder
       const {note, shouldShare, isSpectrumVisible} = state;
       return {...initialMeasurementState, note, shouldShare, isSpectrumVisible};
     })
-    .addCase(setNight, (state, {payload: night}) => ({...state, night}))
+    .addCase(stopMeasurement, state =>
+      CAPTURING_STATUSES.includes(state.status) ? {...state, status: 'saving'} : state,
+    )
+    .addCase(setRunDetails, (state, {payload}) => ({...state, ...payload}))
     .addCase(setReading, (state, {payload: reading}) => ({...state, reading}))
     .addCase(setSpectrum, (state, {payload: spectrumDb}) => ({...state, spectrumDb}))
     .addCase(setSpectrumVisible, (state, {payload: isSpectrumVisible}) => ({

@@ -1,0 +1,13 @@
+import {createThemedStyles, Spacing} from '../../Theme';
+
+export const LIVE_GRAPH_HEIGHT = 160;
+export const SPECTRUM_BAR_HEIGHT = 96;
+
+export const useMeasureStyles = createThemedStyles(palette => ({
+  statistics: {flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs},
+  statistic: {flexGrow: 1, alignItems: 'center'},
+  statisticValue: {fontVariant: ['tabular-nums']},
+  spectrum: {flexDirection: 'row', alignItems: 'flex-end', gap: Spacing.xs, height: SPECTRUM_BAR_HEIGHT + Spacing.xl},
+  spectrumColumn: {flex: 1, alignItems: 'center'},
+  spectrumBar: {alignSelf: 'stretch', minHeight: 2, borderRadius: 2, backgroundColor: palette.link},
+}));

@@ -1,0 +1,40 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+
+import {useAppSelector} from '../../Stores/Hooks';
+import {retrySave, startMeasurement, stopMeasurement} from '../../Stores/Measurement/Actions';
+import {selectMeasurementStatus, selectReading} from '../../Stores/Measurement/Selectors';
+import {PrimaryButton} from '../../Components/PrimaryButton';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+export function StartStopButton() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const status = useAppSelector(selectMeasurementStatus);
+  const hasElapsedTime = useAppSelector(state => Boolean(selectReading(state)?.elapsedSec));
+  // Start and Stop share one position, so the second tap of a double tap would undo the first.
+  const [wasJustPressed, setWasJustPressed] = useState(false);
+
+  useEffect(() => {
+    if (!wasJustPressed) return;
+    const timer = setTimeout(() => setWasJustPressed(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [wasJustPressed]);
+
+  if (status === 'unsaved')
+    return <PrimaryButton label={t('measure.saveAgain')} onPress={() => dispatch(retrySave())} />;
+  const isStart = status === 'idle' || status === 'starting';
+  return (
+    <PrimaryButton
+      label={t(isStart ? 'measure.start' : 'measure.stop')}
+      icon={isStart ? 'play' : 'stop'}
+      isBusy={status === 'starting' || status === 'saving' || (wasJustPressed && !hasElapsedTime)}
+      onPress={() => {
+        setWasJustPressed(true);
+        dispatch(isStart ? startMeasurement() : stopMeasurement());
+      }}
+    />
+  );
+}

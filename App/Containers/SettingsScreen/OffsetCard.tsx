@@ -1,0 +1,70 @@
+import Slider from '@react-native-community/slider';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {CommonStyles, usePalette} from '../../Theme';
+import {settingsStyles} from './SettingsScreenStyle';
+import {formatOffset} from '../../Helpers/Formatting';
+import {MAX_OFFSET_DB, MIN_OFFSET_DB, OFFSET_STEP_DB} from '../../../core/contracts/sessionLimits';
+import type {CalibrationSetting} from '../../Models/DeviceCalibration';
+import {AppText} from '../../Components/AppText';
+import {IconButton} from '../../Components/IconButton';
+import {InfoCard} from '../../Components/InfoCard';
+
+interface OffsetCardProps {
+  calibration: CalibrationSetting;
+  onChange(calibration: CalibrationSetting): void;
+}
+
+export function OffsetCard({calibration, onChange}: OffsetCardProps) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const [draggedOffsetDb, setDraggedOffsetDb] = useState<number | null>(null);
+  const {offsetDb, method} = calibration;
+
+  function changeOffset(newOffsetDb: number) {
+    setDraggedOffsetDb(null);
+    if (newOffsetDb !== offsetDb) onChange({offsetDb: newOffsetDb, method: newOffsetDb === 0 ? 'none' : 'manual'});
+  }
+
+  return (
+    <InfoCard title={t('settings.offset.title')}>
+      <View style={CommonStyles.row}>
+        <IconButton
+          icon="minus-circle-outline"
+          size={32}
+          label={t('settings.offset.decrease')}
+          isDisabled={offsetDb <= MIN_OFFSET_DB}
+          onPress={() => changeOffset(offsetDb - OFFSET_STEP_DB)}
+        />
+        <AppText testID="calibration-offset" variant="figure" aria-live="polite" style={settingsStyles.offset}>
+          {formatOffset(draggedOffsetDb ?? offsetDb)}
+        </AppText>
+        <IconButton
+          icon="plus-circle-outline"
+          size={32}
+          label={t('settings.offset.increase')}
+          isDisabled={offsetDb >= MAX_OFFSET_DB}
+          onPress={() => changeOffset(offsetDb + OFFSET_STEP_DB)}
+        />
+      </View>
+      <Slider
+        aria-label={t('settings.offset.title')}
+        style={settingsStyles.slider}
+        minimumValue={MIN_OFFSET_DB}
+        maximumValue={MAX_OFFSET_DB}
+        step={OFFSET_STEP_DB}
+        value={offsetDb}
+        minimumTrackTintColor={palette.link}
+        maximumTrackTintColor={palette.inputBorder}
+        thumbTintColor={palette.link}
+        onValueChange={setDraggedOffsetDb}
+        onSlidingComplete={changeOffset}
+      />
+      <AppText variant="small" colour="secondaryText" style={CommonStyles.centredText}>
+        {t(`calibrationMethods.${method}`)}
+      </AppText>
+    </InfoCard>
+  );
+}
