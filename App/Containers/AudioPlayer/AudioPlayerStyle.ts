@@ -1,7 +1,6 @@
-import {CommonStyles, createThemedStyles, Sizes} from '../../Theme';
+import {CommonStyles, createThemedStyles} from '../../Theme';
 
 export const useStyles = createThemedStyles(() => ({
-  slider: {height: Sizes.touchTarget},
   times: {...CommonStyles.row, justifyContent: 'space-between'},
   time: {fontVariant: ['tabular-nums']},
   controls: {...CommonStyles.row, justifyContent: 'space-evenly'},

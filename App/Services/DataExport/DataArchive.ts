@@ -11,6 +11,7 @@ import {listSessions} from '../Storage/SessionQueries';
 import {getLevelSeries} from '../Storage/SessionRepository';
 import {addAudioEntries, type ExportSource} from './AudioEntries';
 import {addDiaryEntries, addSessionEntries, formatFileStem} from './RecordEntries';
+import {addReportEntries} from './ReportEntries';
 
 // Estimates of archive bytes, for the free-space check and as progress weights.
 const PCM_BYTES_PER_ADPCM_BYTE = 4;
@@ -65,7 +66,7 @@ async function addAccountEntry(zip: ZipWriter, {backend, signal}: ExportSource, 
   await zip.addEntry('account.json', JSON.stringify(records, null, 2));
 }
 
-/** Streams everything in a scope to a ZIP file. Returns the number of recordings that are absent or incomplete. */
+/** Streams everything in a scope to a ZIP file. Returns the number of absent or incomplete recordings and PDFs. */
 export async function writeDataArchive(request: DataArchiveRequest): Promise<number> {
   const {storage, includesAudio} = request;
   const sessions = (await listSessions(storage.database)).reverse();
@@ -86,7 +87,9 @@ export async function writeDataArchive(request: DataArchiveRequest): Promise<num
   await addSessionEntries(zip, sessions);
   await addDiaryEntries(zip, (await listDiaryEntries(storage.database)).reverse());
 
-  const omissionLines: string[] = [];
+  const omissionLines: string[] = (await addReportEntries(zip, storage)).map(report =>
+    i18n.t('dataExport.omissions.report', {time: formatDateTime(report.createdAt)}),
+  );
   for (const session of sessions) {
     const {id, startedAt, utcOffsetMinutes, recordingId} = session;
     const series = await getLevelSeries(storage.database, id);
