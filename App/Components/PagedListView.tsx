@@ -18,7 +18,14 @@ interface PagedListViewProps<Item> extends Pick<FlatListProps<Item>, 'renderItem
 }
 
 /** A server list with pull to refresh, endless paging, and its loading, error and offline states. */
-export function PagedListView<Item>({list, isOnline, header, emptyView, onLoad, ...listProps}: PagedListViewProps<Item>) {
+export function PagedListView<Item>({
+  list,
+  isOnline,
+  header,
+  emptyView,
+  onLoad,
+  ...listProps
+}: PagedListViewProps<Item>) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {items, nextCursor, pageCount, loadMode, failure} = list;
@@ -65,7 +72,11 @@ export function PagedListView<Item>({list, isOnline, header, emptyView, onLoad, 
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
       refreshControl={
-        <RefreshControl refreshing={loadMode === 'refresh'} tintColor={palette.link} onRefresh={() => onLoad('refresh')} />
+        <RefreshControl
+          refreshing={loadMode === 'refresh'}
+          tintColor={palette.link}
+          onRefresh={() => onLoad('refresh')}
+        />
       }
       onEndReachedThreshold={1}
       onEndReached={() => nextCursor && !loadMode && !failure && onLoad('next')}

@@ -1,4 +1,10 @@
-import {isBlankText, TEXT_LIMITS, type PostCategory, type PostInput, type TextLimits} from '../../core/contracts/community';
+import {
+  isBlankText,
+  TEXT_LIMITS,
+  type PostCategory,
+  type PostInput,
+  type TextLimits,
+} from '../../core/contracts/community';
 import {countCharacters, sanitiseText} from '../../core/contracts/text';
 
 /** An unsent post, edit or comment. A comment uses only `body`. */
@@ -21,11 +27,13 @@ export const getCommentDraftKey = (postId: string): string => `comment:${postId}
 export const isTooShort = (text: string, {min}: TextLimits): boolean =>
   isBlankText(text) || countCharacters(sanitiseText(text)) < min;
 
-const isWithinLimits = (text: string, limits: TextLimits) => !isTooShort(text, limits) && countCharacters(text) <= limits.max;
+const isWithinLimits = (text: string, limits: TextLimits) =>
+  !isTooShort(text, limits) && countCharacters(text) <= limits.max;
 
 /** Returns null while the draft is invalid. */
 export function buildPostInput({category, title, body}: Draft): PostInput | null {
-  const isValid = category && isWithinLimits(title, TEXT_LIMITS.postTitle) && isWithinLimits(body, TEXT_LIMITS.postBody);
+  const isValid =
+    category && isWithinLimits(title, TEXT_LIMITS.postTitle) && isWithinLimits(body, TEXT_LIMITS.postBody);
   return isValid ? {category, title: sanitiseText(title), body: sanitiseText(body)} : null;
 }
 

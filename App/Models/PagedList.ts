@@ -11,14 +11,22 @@ export interface PagedList<Item> extends Page<Item> {
 }
 
 export type PageEvent<Item> = {mode: PageLoadMode} & (
-  | {phase: 'started'}
-  | {phase: 'loaded'; page: Page<Item>}
-  | {phase: 'failed'; message: string}
+  {phase: 'started'} | {phase: 'loaded'; page: Page<Item>} | {phase: 'failed'; message: string}
 );
 
-export const EMPTY_PAGED_LIST: PagedList<never> = {items: [], nextCursor: null, pageCount: 0, loadMode: null, failure: null};
+export const EMPTY_PAGED_LIST: PagedList<never> = {
+  items: [],
+  nextCursor: null,
+  pageCount: 0,
+  loadMode: null,
+  failure: null,
+};
 
-export function applyPageEvent<Item>(list: PagedList<Item>, event: PageEvent<Item>, getKey: (item: Item) => string): PagedList<Item> {
+export function applyPageEvent<Item>(
+  list: PagedList<Item>,
+  event: PageEvent<Item>,
+  getKey: (item: Item) => string,
+): PagedList<Item> {
   if (event.phase === 'started') return {...list, loadMode: event.mode, failure: null};
   if (event.phase === 'failed') return {...list, loadMode: null, failure: {mode: event.mode, message: event.message}};
   const {items, pageCount} = event.mode === 'next' ? list : EMPTY_PAGED_LIST;

@@ -7,7 +7,13 @@ import {buildCommentBody, buildPostInput, getCommentDraftKey, getPostDraftKey} f
 import type {ScopedBackend} from '../Services/Backend/BackendClient';
 import {BackendError} from '../Services/Backend/BackendError';
 import {createComment, createPost, updatePost} from '../Services/Backend/CommunityApi';
-import {discardDraft, requestCompose, setSendStatus, submitCommentDraft, submitPostDraft} from '../Stores/Drafts/Actions';
+import {
+  discardDraft,
+  requestCompose,
+  setSendStatus,
+  submitCommentDraft,
+  submitPostDraft,
+} from '../Stores/Drafts/Actions';
 import {selectDraft, selectSendStatus} from '../Stores/Drafts/Selectors';
 import {setFeedFilter} from '../Stores/Feed/Actions';
 import {EMPTY_FEED_FILTER} from '../Stores/Feed/InitialState';
@@ -26,7 +32,11 @@ function getSendErrorMessage(error: unknown, kind: ContentKind): string {
 }
 
 /** Returns the server's result. The draft is discarded only then; otherwise it is kept, with the cause. */
-function* sendDraft<Result>(kind: ContentKind, draftKey: string, sendRequest: (backend: ScopedBackend) => Promise<Result>) {
+function* sendDraft<Result>(
+  kind: ContentKind,
+  draftKey: string,
+  sendRequest: (backend: ScopedBackend) => Promise<Result>,
+) {
   if (!(yield* call(requireSignIn)) || (yield* select(selectSendStatus, draftKey)).isSending) return null;
   yield* put(setSendStatus({draftKey, isSending: true, errorMessage: null}));
   try {
@@ -59,7 +69,9 @@ function* sendComment({payload: postId}: ReturnType<typeof submitCommentDraft>) 
   const draft = yield* select(selectDraft, draftKey);
   const body = draft && buildCommentBody(draft);
   if (!body) return;
-  const comment = yield* sendDraft('comment', draftKey, backend => createComment(backend, {postId, body}, draft.idempotencyKey));
+  const comment = yield* sendDraft('comment', draftKey, backend =>
+    createComment(backend, {postId, body}, draft.idempotencyKey),
+  );
   if (!comment) return;
   yield* put(addComment(comment));
   if ((yield* select(selectComments)).nextCursor) {

@@ -9,8 +9,15 @@ import {hasErrorKind} from '../Services/Backend/BackendError';
 import {createBlock, createContentReport, deleteComment, deletePost} from '../Services/Backend/CommunityApi';
 import {discardDraft} from '../Stores/Drafts/Actions';
 import {
-  closeContentDialog, confirmContentDialog, markAsReported, openContentDialog, removeAuthor, removeComment, removePost,
-  requestContentDialog, setContentDialogError,
+  closeContentDialog,
+  confirmContentDialog,
+  markAsReported,
+  openContentDialog,
+  removeAuthor,
+  removeComment,
+  removePost,
+  requestContentDialog,
+  setContentDialogError,
 } from '../Stores/PostDetail/Actions';
 import type {ContentDialog} from '../Stores/PostDetail/InitialState';
 import {selectContentDialog, selectOpenPost} from '../Stores/PostDetail/Selectors';

@@ -4,11 +4,22 @@ import {getBackendErrorMessage} from '../Helpers/BackendErrorMessage';
 import {getPseudonym} from '../Helpers/Pseudonym';
 import {i18n} from '../Localization';
 import {hasErrorKind} from '../Services/Backend/BackendError';
-import {deleteBlock, fetchBlockedAuthors, fetchModerationItems, moderateContent} from '../Services/Backend/CommunityApi';
+import {
+  deleteBlock,
+  fetchBlockedAuthors,
+  fetchModerationItems,
+  moderateContent,
+} from '../Services/Backend/CommunityApi';
 import {invalidateFeed} from '../Stores/Feed/Actions';
 import {
-  applyBlockedAuthorEvent, applyModerationEvent, finishDecision, removeBlockedAuthor, requestBlockedAuthorPage,
-  requestDecision, requestModerationPage, requestUnblock,
+  applyBlockedAuthorEvent,
+  applyModerationEvent,
+  finishDecision,
+  removeBlockedAuthor,
+  requestBlockedAuthorPage,
+  requestDecision,
+  requestModerationPage,
+  requestUnblock,
 } from '../Stores/Moderation/Actions';
 import {selectBlockedAuthors, selectModerationItems} from '../Stores/Moderation/Selectors';
 import {showToast} from '../Stores/Runtime/Actions';
@@ -36,7 +47,11 @@ function* sendDecision({payload: {targetId, action}}: ReturnType<typeof requestD
 }
 
 function* loadBlockedAuthorPage({payload: mode}: ReturnType<typeof requestBlockedAuthorPage>) {
-  yield* loadPage(mode, {selectList: selectBlockedAuthors, fetchPage: fetchBlockedAuthors, createEventAction: applyBlockedAuthorEvent});
+  yield* loadPage(mode, {
+    selectList: selectBlockedAuthors,
+    fetchPage: fetchBlockedAuthors,
+    createEventAction: applyBlockedAuthorEvent,
+  });
 }
 
 function* unblockAuthor({payload: authorHash}: ReturnType<typeof requestUnblock>) {

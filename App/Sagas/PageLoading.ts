@@ -15,7 +15,10 @@ interface PageSource<Item> {
   createEventAction(event: PageEvent<Item>): UnknownAction;
 }
 
-export function* loadPage<Item>(requestedMode: PageLoadMode, {selectList, fetchPage, createEventAction}: PageSource<Item>) {
+export function* loadPage<Item>(
+  requestedMode: PageLoadMode,
+  {selectList, fetchPage, createEventAction}: PageSource<Item>,
+) {
   const backend = yield* getActiveBackend();
   const {nextCursor} = yield* select(selectList);
   const cursor = requestedMode === 'next' && nextCursor ? nextCursor : undefined;

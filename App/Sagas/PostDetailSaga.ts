@@ -6,7 +6,14 @@ import {hasErrorKind} from '../Services/Backend/BackendError';
 import {createReaction, deleteReaction, fetchComments, fetchPost} from '../Services/Backend/CommunityApi';
 import {selectFeedPosts} from '../Stores/Feed/Selectors';
 import {
-  applyCommentEvent, dequeueReaction, enqueueReaction, openPost, receivePost, removePost, requestCommentPage, requestReaction,
+  applyCommentEvent,
+  dequeueReaction,
+  enqueueReaction,
+  openPost,
+  receivePost,
+  removePost,
+  requestCommentPage,
+  requestReaction,
 } from '../Stores/PostDetail/Actions';
 import {selectComments, selectOpenPost, selectOpenPostId, selectPendingReactions} from '../Stores/PostDetail/Selectors';
 import {showToast} from '../Stores/Runtime/Actions';

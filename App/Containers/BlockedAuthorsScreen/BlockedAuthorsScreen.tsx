@@ -30,14 +30,22 @@ export function BlockedAuthorsScreen({navigation}: StackScreenProps<'BlockedAuth
       <PagedListView
         list={blockedAuthors}
         isOnline={isOnline}
-        emptyView={<StatusView icon="account-cancel-outline" title={t('blockedAuthors.emptyTitle')} message={t('blockedAuthors.emptyMessage')} />}
+        emptyView={
+          <StatusView
+            icon="account-cancel-outline"
+            title={t('blockedAuthors.emptyTitle')}
+            message={t('blockedAuthors.emptyMessage')}
+          />
+        }
         keyExtractor={author => author.authorHash}
         renderItem={({item: {authorHash, createdAt}}) => (
           <ListRow
             icon="account-cancel-outline"
             title={getPseudonym(authorHash)}
             subtitle={t('blockedAuthors.blockedOn', {date: formatDate(Date.parse(createdAt))})}
-            trailing={<LinkButton label={t('blockedAuthors.unblock')} onPress={() => dispatch(requestUnblock(authorHash))} />}
+            trailing={
+              <LinkButton label={t('blockedAuthors.unblock')} onPress={() => dispatch(requestUnblock(authorHash))} />
+            }
           />
         )}
         onLoad={mode => dispatch(requestBlockedAuthorPage(mode))}

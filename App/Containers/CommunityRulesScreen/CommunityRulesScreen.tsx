@@ -23,7 +23,12 @@ export function CommunityRulesScreen({navigation}: StackScreenProps<'CommunityRu
       <AppText>{t('communityRules.introduction')}</AppText>
       <View>
         {RULES.map(({name, icon}) => (
-          <ListRow key={name} icon={icon} title={t(`communityRules.rules.${name}.title`)} subtitle={t(`communityRules.rules.${name}.text`)} />
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`communityRules.rules.${name}.title`)}
+            subtitle={t(`communityRules.rules.${name}.text`)}
+          />
         ))}
       </View>
       <InfoCard title={t('communityRules.enforcementTitle')}>

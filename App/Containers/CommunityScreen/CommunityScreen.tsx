@@ -63,7 +63,11 @@ export function CommunityScreen({navigation}: TabScreenProps<'Community'>) {
       isScrollable={false}
       menuItems={[
         {label: t('community.refresh'), icon: 'refresh', onSelect: refreshFeed},
-        {label: t('communityRules.title'), icon: 'shield-check-outline', onSelect: () => navigation.navigate('CommunityRules')},
+        {
+          label: t('communityRules.title'),
+          icon: 'shield-check-outline',
+          onSelect: () => navigation.navigate('CommunityRules'),
+        },
       ]}
       footer={<PrimaryButton icon="pencil-outline" label={t('feed.compose')} onPress={openCompose} />}
     >
@@ -75,12 +79,18 @@ export function CommunityScreen({navigation}: TabScreenProps<'Community'>) {
           <>
             <FeedFilterBar filter={filter} onChange={changes => dispatch(setFeedFilter(changes))} />
             {hasUnfinishedPost && (
-              <Banner icon="pencil-outline" message={t('feed.draftNotice')} action={{label: t('feed.continueDraft'), onPress: openCompose}} />
+              <Banner
+                icon="pencil-outline"
+                message={t('feed.draftNotice')}
+                action={{label: t('feed.continueDraft'), onPress: openCompose}}
+              />
             )}
           </>
         }
         emptyView={emptyView}
-        renderItem={({item: post}) => <PostRow post={post} isOwn={post.authorHash === accountScope} onPress={openPost} />}
+        renderItem={({item: post}) => (
+          <PostRow post={post} isOwn={post.authorHash === accountScope} onPress={openPost} />
+        )}
         onLoad={mode => dispatch(requestFeedPage(mode))}
       />
     </ScreenLayout>

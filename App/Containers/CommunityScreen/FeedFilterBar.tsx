@@ -34,7 +34,9 @@ export function FeedFilterBar({filter, onChange}: FeedFilterBarProps) {
           onChangeText={query => onChange({query})}
           style={styles.searchInput}
         />
-        {filter.query !== '' && <IconButton icon="close" label={t('feed.clearSearch')} onPress={() => onChange({query: ''})} />}
+        {filter.query !== '' && (
+          <IconButton icon="close" label={t('feed.clearSearch')} onPress={() => onChange({query: ''})} />
+        )}
       </View>
       <ScrollView
         horizontal

@@ -55,8 +55,16 @@ export const PostRow = memo(function PostRow({post, isOwn, onPress}: PostRowProp
         <Tag label={t(`community.categories.${post.category}`)} />
         {post.status === 'hidden' && <Tag isWarning label={t('community.hidden')} />}
         <View style={styles.counters}>
-          <Counter icon="heart-outline" count={reactionCount} label={t('community.reactionCount', {count: reactionCount})} />
-          <Counter icon="comment-outline" count={post.commentCount} label={t('community.commentCount', {count: post.commentCount})} />
+          <Counter
+            icon="heart-outline"
+            count={reactionCount}
+            label={t('community.reactionCount', {count: reactionCount})}
+          />
+          <Counter
+            icon="comment-outline"
+            count={post.commentCount}
+            label={t('community.commentCount', {count: post.commentCount})}
+          />
         </View>
       </View>
     </Pressable>

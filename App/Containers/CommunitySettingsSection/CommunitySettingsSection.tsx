@@ -29,10 +29,25 @@ export function CommunitySettingsSection() {
         isChecked={areNotificationsEnabled}
         onChange={isEnabled => dispatch(toggleNotifications(isEnabled))}
       />
-      <ListRow icon="shield-check-outline" title={t('communityRules.title')} onPress={() => navigation.navigate('CommunityRules')} />
-      {isSignedIn && <ListRow icon="account-cancel-outline" title={t('blockedAuthors.title')} onPress={() => navigation.navigate('BlockedAuthors')} />}
+      <ListRow
+        icon="shield-check-outline"
+        title={t('communityRules.title')}
+        onPress={() => navigation.navigate('CommunityRules')}
+      />
+      {isSignedIn && (
+        <ListRow
+          icon="account-cancel-outline"
+          title={t('blockedAuthors.title')}
+          onPress={() => navigation.navigate('BlockedAuthors')}
+        />
+      )}
       {isModerator && (
-        <ListRow icon="flag-outline" title={t('moderation.title')} subtitle={t('moderation.subtitle')} onPress={() => navigation.navigate('Moderation')} />
+        <ListRow
+          icon="flag-outline"
+          title={t('moderation.title')}
+          subtitle={t('moderation.subtitle')}
+          onPress={() => navigation.navigate('Moderation')}
+        />
       )}
     </View>
   );

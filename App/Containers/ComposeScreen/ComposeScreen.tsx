@@ -50,13 +50,24 @@ export function ComposeScreen({navigation, route}: StackScreenProps<'Compose'>) 
       onBack={navigation.goBack}
       menuItems={
         changedDraft && !isSending
-          ? [{label: t('compose.discard'), icon: 'delete-outline', isDestructive: true, onSelect: () => setIsDiscarding(true)}]
+          ? [
+              {
+                label: t('compose.discard'),
+                icon: 'delete-outline',
+                isDestructive: true,
+                onSelect: () => setIsDiscarding(true),
+              },
+            ]
           : []
       }
       footer={
         <>
           {footerMessage !== null && <Banner severity="error" message={footerMessage} />}
-          <PrimaryButton label={t(postId ? 'compose.save' : 'compose.publish')} isBusy={isSending} onPress={submitDraft} />
+          <PrimaryButton
+            label={t(postId ? 'compose.save' : 'compose.publish')}
+            isBusy={isSending}
+            onPress={submitDraft}
+          />
         </>
       }
     >
@@ -66,7 +77,10 @@ export function ComposeScreen({navigation, route}: StackScreenProps<'Compose'>) 
         isSending={isSending}
         onChange={changes => dispatch(updateDraft(draftKey, {...draft, ...changes}))}
       />
-      <Banner message={t('compose.privacyNotice')} action={{label: t('compose.rules'), onPress: () => navigation.navigate('CommunityRules')}} />
+      <Banner
+        message={t('compose.privacyNotice')}
+        action={{label: t('compose.rules'), onPress: () => navigation.navigate('CommunityRules')}}
+      />
       {isDiscarding && (
         <ConfirmationModal
           title={t('compose.discardTitle')}

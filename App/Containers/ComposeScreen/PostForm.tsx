@@ -46,7 +46,12 @@ export function PostForm({draft, hasSubmitted, isSending, onChange}: PostFormPro
         )}
       </View>
       <TextField {...getFieldProps('title', TEXT_LIMITS.postTitle)} />
-      <TextField {...getFieldProps('body', TEXT_LIMITS.postBody)} multiline placeholder={t('compose.bodyPlaceholder')} style={styles.bodyInput} />
+      <TextField
+        {...getFieldProps('body', TEXT_LIMITS.postBody)}
+        multiline
+        placeholder={t('compose.bodyPlaceholder')}
+        style={styles.bodyInput}
+      />
     </>
   );
 }

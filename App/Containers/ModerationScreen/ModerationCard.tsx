@@ -3,7 +3,12 @@ import {View} from 'react-native';
 
 import {CommonStyles} from '../../Theme';
 import {useModerationStyles} from './ModerationScreenStyle';
-import {REPORT_REASONS, type ContentReport, type ModerationAction, type ModerationItem} from '../../../core/contracts/community';
+import {
+  REPORT_REASONS,
+  type ContentReport,
+  type ModerationAction,
+  type ModerationItem,
+} from '../../../core/contracts/community';
 import {AppText} from '../../Components/AppText';
 import {AuthorLine} from '../../Components/AuthorLine';
 import {InfoCard} from '../../Components/InfoCard';
@@ -18,11 +23,15 @@ function ReportSummary({reports}: {reports: ContentReport[]}) {
   const styles = useModerationStyles();
   const reasonCounts = REPORT_REASONS.flatMap(reason => {
     const reportCount = reports.filter(report => report.reason === reason).length;
-    return reportCount > 0 ? t('moderation.reasonCount', {reason: t(`contentReport.reasons.${reason}`), reportCount}) : [];
+    return reportCount > 0
+      ? t('moderation.reasonCount', {reason: t(`contentReport.reasons.${reason}`), reportCount})
+      : [];
   });
   return (
     <View style={styles.reports}>
-      <AppText variant="smallBold">{t('moderation.reportCount', {count: reports.length, reasons: reasonCounts.join(', ')})}</AppText>
+      <AppText variant="smallBold">
+        {t('moderation.reportCount', {count: reports.length, reasons: reasonCounts.join(', ')})}
+      </AppText>
       {reports.map(
         ({id, text}) =>
           text !== null && (
@@ -43,7 +52,13 @@ interface ModerationCardProps {
   onOpenPost(): void;
 }
 
-export function ModerationCard({item: {post, comment, reports}, actions, pendingAction, onAction, onOpenPost}: ModerationCardProps) {
+export function ModerationCard({
+  item: {post, comment, reports},
+  actions,
+  pendingAction,
+  onAction,
+  onOpenPost,
+}: ModerationCardProps) {
   const {t} = useTranslation();
   const styles = useModerationStyles();
   const target = comment ?? post;
@@ -53,7 +68,9 @@ export function ModerationCard({item: {post, comment, reports}, actions, pending
       <InfoCard>
         <View style={CommonStyles.wrappingRow}>
           <Tag label={t(comment ? 'moderation.comment' : 'moderation.post')} />
-          {target.status === 'hidden' && <Tag isWarning label={t(isAwaitingDecision ? 'moderation.autoHidden' : 'community.hidden')} />}
+          {target.status === 'hidden' && (
+            <Tag isWarning label={t(isAwaitingDecision ? 'moderation.autoHidden' : 'community.hidden')} />
+          )}
           <View style={styles.openLink}>
             <LinkButton label={t('moderation.openPost')} onPress={onOpenPost} />
           </View>

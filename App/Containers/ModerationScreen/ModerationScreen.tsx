@@ -4,7 +4,12 @@ import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import {
-  getTargetId, MODERATION_ACTIONS, MODERATION_LISTS, type ModerationAction, type ModerationItem, type ModerationList,
+  getTargetId,
+  MODERATION_ACTIONS,
+  MODERATION_LISTS,
+  type ModerationAction,
+  type ModerationItem,
+  type ModerationList,
 } from '../../../core/contracts/community';
 import type {PageLoadMode} from '../../Models/PagedList';
 import type {StackScreenProps} from '../../Navigators/Routes';
@@ -53,7 +58,13 @@ export function ModerationScreen({navigation}: StackScreenProps<'Moderation'>) {
             onSelect={setList}
           />
         }
-        emptyView={<StatusView icon="check-circle-outline" title={t(`moderation.empty.${list}.title`)} message={t(`moderation.empty.${list}.message`)} />}
+        emptyView={
+          <StatusView
+            icon="check-circle-outline"
+            title={t(`moderation.empty.${list}.title`)}
+            message={t(`moderation.empty.${list}.message`)}
+          />
+        }
         keyExtractor={getTargetId}
         renderItem={({item}) => (
           <ModerationCard

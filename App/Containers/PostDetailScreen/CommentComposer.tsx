@@ -50,13 +50,24 @@ export function CommentComposer({postId}: {postId: string}) {
           {isSending ? (
             <ActivityIndicator color={palette.link} aria-label={t('common.loading')} />
           ) : (
-            <IconButton icon="send" label={t('postDetail.send')} isDisabled={buildCommentBody(draft) === null} onPress={sendComment} />
+            <IconButton
+              icon="send"
+              label={t('postDetail.send')}
+              isDisabled={buildCommentBody(draft) === null}
+              onPress={sendComment}
+            />
           )}
         </View>
       </View>
       {characterCount > 0 && (
-        <AppText role={excessCount > 0 ? 'alert' : undefined} variant="small" colour={excessCount > 0 ? 'danger' : 'secondaryText'}>
-          {excessCount > 0 ? t('common.textTooLong', {count: excessCount}) : t('common.characterCount', {characterCount, maxCharacterCount})}
+        <AppText
+          role={excessCount > 0 ? 'alert' : undefined}
+          variant="small"
+          colour={excessCount > 0 ? 'danger' : 'secondaryText'}
+        >
+          {excessCount > 0
+            ? t('common.textTooLong', {count: excessCount})
+            : t('common.characterCount', {characterCount, maxCharacterCount})}
         </AppText>
       )}
     </>

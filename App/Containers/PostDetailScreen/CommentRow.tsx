@@ -28,7 +28,10 @@ export const CommentRow = memo(function CommentRow({comment, isOwn, getMenuItems
           <AuthorLine content={comment} isOwn={isOwn} />
         </View>
         {menuItems.length > 0 && (
-          <PopupMenu label={t('postDetail.commentOptions', {pseudonym: getPseudonym(comment.authorHash)})} items={menuItems} />
+          <PopupMenu
+            label={t('postDetail.commentOptions', {pseudonym: getPseudonym(comment.authorHash)})}
+            items={menuItems}
+          />
         )}
       </View>
       <AppText selectable>{comment.body}</AppText>

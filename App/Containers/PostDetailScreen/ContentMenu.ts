@@ -19,14 +19,24 @@ export function useContentMenu() {
       const createHandler = (kind: ContentDialog['kind']) => () => dispatch(requestContentDialog({kind, target}));
       if (target.authorHash === viewerHash) {
         const kind = `delete${targetType}` as const;
-        return [{label: t(`postDetail.${kind}`), icon: 'delete-outline', isDestructive: true, onSelect: createHandler(kind)}];
+        return [
+          {label: t(`postDetail.${kind}`), icon: 'delete-outline', isDestructive: true, onSelect: createHandler(kind)},
+        ];
       }
       const items: PopupMenuItem[] = [];
       if (!target.isReported) {
-        items.push({label: t(`postDetail.report${targetType}`), icon: 'flag-outline', onSelect: createHandler('report')});
+        items.push({
+          label: t(`postDetail.report${targetType}`),
+          icon: 'flag-outline',
+          onSelect: createHandler('report'),
+        });
       }
       if (viewerHash) {
-        items.push({label: t('postDetail.blockAuthor'), icon: 'account-cancel-outline', onSelect: createHandler('blockAuthor')});
+        items.push({
+          label: t('postDetail.blockAuthor'),
+          icon: 'account-cancel-outline',
+          onSelect: createHandler('blockAuthor'),
+        });
       }
       return items;
     },

@@ -35,7 +35,11 @@ function ReactionButton({post, type, onReact}: Omit<PostContentProps, 'isOwn'> &
       style={({pressed}) => [styles.reaction, isActive && styles.activeReaction, pressed && CommonStyles.pressed]}
     >
       <View style={CommonStyles.row}>
-        <Icon name={isActive ? REACTION_ICONS[type] : `${REACTION_ICONS[type]}-outline`} size={Sizes.smallIcon} colour={colour} />
+        <Icon
+          name={isActive ? REACTION_ICONS[type] : `${REACTION_ICONS[type]}-outline`}
+          size={Sizes.smallIcon}
+          colour={colour}
+        />
         <AppText variant="bold" colour={colour}>
           {reactionCount}
         </AppText>
@@ -52,7 +56,9 @@ export function PostContent({post, isOwn, onReact}: PostContentProps) {
   const styles = usePostDetailStyles();
   return (
     <View style={styles.post}>
-      {post.status === 'hidden' && <Banner severity="warning" icon="eye-off-outline" message={t('postDetail.hiddenPost')} />}
+      {post.status === 'hidden' && (
+        <Banner severity="warning" icon="eye-off-outline" message={t('postDetail.hiddenPost')} />
+      )}
       <View style={CommonStyles.stack}>
         <View style={CommonStyles.wrappingRow}>
           <Tag label={t(`community.categories.${post.category}`)} />

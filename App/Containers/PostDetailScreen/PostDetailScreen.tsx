@@ -10,7 +10,13 @@ import type {PostComment} from '../../../core/contracts/community';
 import {EMPTY_PAGED_LIST} from '../../Models/PagedList';
 import type {StackScreenProps} from '../../Navigators/Routes';
 import {openPost, requestCommentPage, requestReaction} from '../../Stores/PostDetail/Actions';
-import {selectComments, selectIsPostMissing, selectOpenPost, selectOpenPostId, selectSentCommentId} from '../../Stores/PostDetail/Selectors';
+import {
+  selectComments,
+  selectIsPostMissing,
+  selectOpenPost,
+  selectOpenPostId,
+  selectSentCommentId,
+} from '../../Stores/PostDetail/Selectors';
 import {selectAccountScope, selectIsOnline} from '../../Stores/Runtime/Selectors';
 import {AppText} from '../../Components/AppText';
 import {PagedListView} from '../../Components/PagedListView';
@@ -55,7 +61,11 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
     {label: t('community.refresh'), icon: 'refresh', onSelect: () => dispatch(requestCommentPage('refresh'))},
   ];
   if (isOwn) {
-    menuItems.push({label: t('postDetail.edit'), icon: 'pencil-outline', onSelect: () => navigation.navigate('Compose', {postId})});
+    menuItems.push({
+      label: t('postDetail.edit'),
+      icon: 'pencil-outline',
+      onSelect: () => navigation.navigate('Compose', {postId}),
+    });
   }
   if (post) menuItems.push(...getMenuItems(post));
 
@@ -81,9 +91,19 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
           list={post ? comments : {...EMPTY_PAGED_LIST, failure: comments.failure}}
           isOnline={isOnline}
           header={
-            post && <PostContent post={post} isOwn={isOwn} onReact={(type, isActive) => dispatch(requestReaction({postId, type, isActive}))} />
+            post && (
+              <PostContent
+                post={post}
+                isOwn={isOwn}
+                onReact={(type, isActive) => dispatch(requestReaction({postId, type, isActive}))}
+              />
+            )
           }
-          emptyView={<AppText colour="secondaryText">{t(post?.commentCount ? 'postDetail.onlyBlockedComments' : 'postDetail.noComments')}</AppText>}
+          emptyView={
+            <AppText colour="secondaryText">
+              {t(post?.commentCount ? 'postDetail.onlyBlockedComments' : 'postDetail.noComments')}
+            </AppText>
+          }
           renderItem={({item: comment}) => (
             <CommentRow comment={comment} isOwn={comment.authorHash === accountScope} getMenuItems={getMenuItems} />
           )}

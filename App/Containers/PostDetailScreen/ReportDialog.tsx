@@ -33,7 +33,12 @@ export function ReportDialog({title, isBusy, children, onConfirm, onCancel}: Rep
         selectedValue={reason}
         onSelect={setReason}
       />
-      <TextField label={t('contentReport.text')} value={text} maxCharacterCount={TEXT_LIMITS.reportText.max} onChangeText={setText} />
+      <TextField
+        label={t('contentReport.text')}
+        value={text}
+        maxCharacterCount={TEXT_LIMITS.reportText.max}
+        onChangeText={setText}
+      />
       {children}
       <View style={CommonStyles.stack}>
         <PrimaryButton

@@ -1,6 +1,16 @@
 import type {
-  BlockedAuthor, CommentInput, ContentReport, ContentReportInput, ModerationAction, ModerationItem, ModerationList, Post,
-  PostComment, PostInput, PostListQuery, Reaction,
+  BlockedAuthor,
+  CommentInput,
+  ContentReport,
+  ContentReportInput,
+  ModerationAction,
+  ModerationItem,
+  ModerationList,
+  Post,
+  PostComment,
+  PostInput,
+  PostListQuery,
+  Reaction,
 } from '../../../core/contracts/community';
 import type {Page} from '../../../core/contracts/paging';
 import type {ScopedBackend} from './BackendClient';
@@ -24,7 +34,12 @@ export const fetchComments = (backend: ScopedBackend, postId: string, cursor?: s
   backend.sendRequest<Page<PostComment>>({method: 'GET', path: '/comments', query: {postId, cursor}});
 
 export const createComment = (backend: ScopedBackend, body: CommentInput, idempotencyKey: string) =>
-  backend.sendRequest<PostComment>({method: 'POST', path: '/comments', body, headers: {'Idempotency-Key': idempotencyKey}});
+  backend.sendRequest<PostComment>({
+    method: 'POST',
+    path: '/comments',
+    body,
+    headers: {'Idempotency-Key': idempotencyKey},
+  });
 
 export const deleteComment = (backend: ScopedBackend, commentId: string) =>
   backend.sendRequest({method: 'DELETE', path: `/comments/${commentId}`});

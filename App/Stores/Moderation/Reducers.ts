@@ -2,7 +2,13 @@ import {createReducer} from '@reduxjs/toolkit';
 
 import {getTargetId} from '../../../core/contracts/community';
 import {applyPageEvent} from '../../Models/PagedList';
-import {applyBlockedAuthorEvent, applyModerationEvent, finishDecision, removeBlockedAuthor, requestDecision} from './Actions';
+import {
+  applyBlockedAuthorEvent,
+  applyModerationEvent,
+  finishDecision,
+  removeBlockedAuthor,
+  requestDecision,
+} from './Actions';
 import {initialModerationState} from './InitialState';
 
 export const moderationReducer = createReducer(initialModerationState, builder =>
@@ -16,7 +22,8 @@ export const moderationReducer = createReducer(initialModerationState, builder =
     .addCase(finishDecision, (state, {payload: {targetId, isResolved}}) => {
       state.pendingActionByTargetId[targetId] = undefined;
       if (!isResolved) return;
-      for (const list of Object.values(state.lists)) list.items = list.items.filter(item => getTargetId(item) !== targetId);
+      for (const list of Object.values(state.lists))
+        list.items = list.items.filter(item => getTargetId(item) !== targetId);
     })
     .addCase(applyBlockedAuthorEvent, (state, {payload}) => {
       state.blockedAuthors = applyPageEvent(state.blockedAuthors, payload, author => author.authorHash);

@@ -3,8 +3,20 @@ import {createReducer} from '@reduxjs/toolkit';
 import {applyPageEvent} from '../../Models/PagedList';
 import {setAccountScope} from '../Runtime/Actions';
 import {
-  addComment, applyCommentEvent, closeContentDialog, confirmContentDialog, dequeueReaction, enqueueReaction, markAsReported,
-  openContentDialog, openPost, receivePost, removeAuthor, removeComment, removePost, setContentDialogError,
+  addComment,
+  applyCommentEvent,
+  closeContentDialog,
+  confirmContentDialog,
+  dequeueReaction,
+  enqueueReaction,
+  markAsReported,
+  openContentDialog,
+  openPost,
+  receivePost,
+  removeAuthor,
+  removeComment,
+  removePost,
+  setContentDialogError,
 } from './Actions';
 import {initialPostDetailState} from './InitialState';
 
@@ -21,12 +33,17 @@ export const postDetailReducer = createReducer(initialPostDetailState, builder =
       postId,
       post: post?.status === 'visible' ? {...post, ownReactions: [], isReported: false} : null,
     }))
-    .addCase(receivePost, (state, {payload: post}) => (post.id === state.postId ? {...state, post, isMissing: false} : state))
-    .addCase(removePost, (state, {payload: postId}) => (postId === state.postId ? {...state, post: null, isMissing: true} : state))
+    .addCase(receivePost, (state, {payload: post}) =>
+      post.id === state.postId ? {...state, post, isMissing: false} : state,
+    )
+    .addCase(removePost, (state, {payload: postId}) =>
+      postId === state.postId ? {...state, post: null, isMissing: true} : state,
+    )
     .addCase(applyCommentEvent, (state, {payload}) => {
       const comments = applyPageEvent(state.comments, payload, comment => comment.id);
       // A comment sent before the last page has loaded belongs after that page.
-      if (payload.phase === 'loaded') comments.items.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+      if (payload.phase === 'loaded')
+        comments.items.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
       state.comments = comments;
     })
     .addCase(addComment, (state, {payload: comment}) => {
