@@ -29,7 +29,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpLibraries.js'],
       transform: {'/(server|node_modules/(jose|fastify-type-provider-zod))/.+\\.[jt]s$': ESBUILD_TRANSFORMER},
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native[^/]*|@react-navigation|immer|react-redux|jose|fastify-type-provider-zod)/)',
+        'node_modules/(?!(@?react-native[^/]*|@react-navigation|@iconify-icons|immer|react-redux|jose|fastify-type-provider-zod)/)',
       ],
     },
   ],

@@ -6,8 +6,11 @@ export const PROJECT_DIRECTORY = join(__dirname, '..');
 
 const ENV_FILE_PATH = join(PROJECT_DIRECTORY, '.env');
 
-/** Reads the environment, then `.env`. An empty value counts as unset. */
-export function getSetting(name: string): string | undefined {
-  const fileSettings = parseEnv(existsSync(ENV_FILE_PATH) ? readFileSync(ENV_FILE_PATH, 'utf8') : '');
-  return process.env[name] || (fileSettings as NodeJS.Dict<string>)[name] || undefined;
-}
+/** The environment, with `.env` supplying the variables that it lacks. */
+export const readEnvironment = (): NodeJS.Dict<string> => ({
+  ...parseEnv(existsSync(ENV_FILE_PATH) ? readFileSync(ENV_FILE_PATH, 'utf8') : ''),
+  ...process.env,
+});
+
+/** An empty value counts as unset. */
+export const getSetting = (name: string): string | undefined => readEnvironment()[name] || undefined;

@@ -1,0 +1,3 @@
+import type {SeedContext} from './seedDatabase';
+
+export async function seedCommunity(_context: SeedContext): Promise<void> {}

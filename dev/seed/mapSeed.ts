@@ -1,0 +1,3 @@
+import type {SeedContext} from './seedDatabase';
+
+export async function seedMap(_context: SeedContext): Promise<void> {}
