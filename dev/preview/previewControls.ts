@@ -5,7 +5,7 @@ import {createSampleHistory} from '../seed/sampleHistory';
 import {hasSampleSessions, insertSampleSessions, type SampleSession} from '../seed/sampleSessions';
 import type {createBrowserServices} from './createBrowserServices';
 import {simulation} from './deviceState';
-import {fastForwardSound, simulateCall} from './services/browserAudioCapture';
+import {fastForwardSound, isCapturing, simulateCall} from './services/browserAudioCapture';
 import {loadSoundFile} from './services/simulatedCapture';
 
 /** What the control panel and the end-to-end tests can do to the running app. */
@@ -37,6 +37,7 @@ export function createPreviewControls(
     seedSessions,
     loadSampleHistory,
     loadSoundFile,
+    isCapturing,
     fastForwardSound,
     simulateCall,
   };

@@ -44,6 +44,8 @@ export const browserAudioCapture: AudioCaptureService = {
   stop: async () => stopCapture(),
 };
 
+export const isCapturing = () => activeCapture !== null;
+
 export function simulateCall(): void {
   if (!activeCapture) throw new Error('Start a measurement first.');
   const {listener} = activeCapture;

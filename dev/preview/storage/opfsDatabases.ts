@@ -55,9 +55,11 @@ export const databaseOperations = {
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
     const database = new sqlite.oo1.DB(path, 'c', `multipleciphers-${POOL_NAME}`);
     try {
+      // Without shared memory, a write-ahead log needs this mode before the first read.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
       const isEncrypted = applyDatabaseKey(database, keyHex);
       // This VFS never replays a rollback journal, so only a write-ahead log survives a page closed mid-commit.
-      database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+      database.exec('PRAGMA journal_mode = WAL');
       return proxy({
         isEncrypted,
         execute: (sql: string, parameters?: readonly SqlValue[]) => executeSql(database, sql, parameters),
