@@ -1,6 +1,7 @@
 import {appleAuth, appleAuthAndroid} from '@invertase/react-native-apple-authentication';
 import {isSQLCipher, open} from '@op-engineering/op-sqlite';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
@@ -35,7 +36,8 @@ import {createNativePdf} from './NativePdf';
 import {createNativePermissions} from './NativePermissions';
 import {createNativePush} from './NativePush';
 import {createNativeShare} from './NativeShare';
-import {NativeDatePicker} from './NativeDatePicker';
+import {createAndroidDatePicker} from './AndroidDatePicker';
+import {IosDatePicker} from './IosDatePicker';
 import {NativeMapView} from './NativeMapView';
 import {NativeSignInButton} from './NativeSignInButton';
 
@@ -70,6 +72,6 @@ export function createNativeServices(): Services {
     networkStatus: createNativeNetworkStatus(NetInfo),
     deviceInfo: {getModel: () => `${getBrand()} ${getModel()}`, getCountryCode: getCountry, getAppVersion: getVersion},
     MapView: NativeMapView,
-    DatePicker: NativeDatePicker,
+    DatePicker: platform === 'ios' ? IosDatePicker : createAndroidDatePicker(DateTimePickerAndroid),
   };
 }
