@@ -18,7 +18,7 @@ export interface MeasuredPeriod {
 export interface NightSummary {
   periods: MeasuredPeriod[];
   events: TimedEvent[];
-  excludedEventCount: number;
+  excludedEvents: TimedEvent[];
   measuredDurationSec: number;
   leqDb: number | null;
   backgroundDb: number | null;
@@ -69,7 +69,7 @@ export function createNightSummariser(thresholdDb: number, entries: readonly Lab
     getSummary: (): NightSummary => ({
       periods,
       events: joinEvents(events),
-      excludedEventCount: events.filter(event => event.isExcluded).length,
+      excludedEvents: events.filter(event => event.isExcluded),
       measuredDurationSec: periods.reduce((total, period) => total + period.laeq.length, 0),
       leqDb: getHistogramLeq(histogram),
       backgroundDb: getPercentileLevel(histogram, 90),

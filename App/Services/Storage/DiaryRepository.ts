@@ -3,9 +3,11 @@ import type {DiaryEntry} from '../../Models/DiaryEntry';
 import type {SqlExecutor} from './Database';
 import type {ScopeStorage} from './ScopeStorage';
 import {getSession} from './SessionRepository';
-import {createChangeStamp, defineSyncedTable, type PageCursor} from './SyncedTable';
+import {createChangeStamp, defineSyncedTable, type PageRequest} from './SyncedTable';
 
 export type NewDiaryEntry = Omit<DiaryEntry, 'id' | 'createdAt' | 'syncState' | 'updatedAt' | 'deletedAt'>;
+
+export const EMPTY_DESCRIPTION = {noiseType: null, room: null, effect: null, note: '', isExcluded: false};
 
 export const diaryTable = defineSyncedTable<DiaryEntry>(
   'diary_entries',
@@ -33,7 +35,7 @@ async function getDiaryEntry(executor: SqlExecutor, id: string): Promise<DiaryEn
 /** Newest first. Without `limit`, returns every entry. */
 export const listDiaryEntries = (
   executor: SqlExecutor,
-  {cursor, limit = -1}: {cursor?: PageCursor | null; limit?: number} = {},
+  {cursor, limit = -1}: PageRequest = {},
 ): Promise<DiaryEntry[]> =>
   diaryTable.readRecords(
     executor,
@@ -59,22 +61,34 @@ export const listSessionDiaryEntries = (executor: SqlExecutor, sessionIds: reado
     JSON.stringify(sessionIds),
   ]);
 
+async function insertEntryRow(storage: ScopeStorage, transaction: SqlExecutor, newEntry: NewDiaryEntry) {
+  if (newEntry.sessionId && !(await getSession(transaction, newEntry.sessionId))) return null;
+  const stamp = createChangeStamp(storage);
+  const entry = {
+    ...newEntry,
+    ...stamp,
+    id: storage.crypto.createUuid(),
+    note: sanitiseText(newEntry.note),
+    createdAt: stamp.updatedAt,
+    deletedAt: null,
+  };
+  await diaryTable.writeRecord(transaction, entry);
+  return entry;
+}
+
+async function updateEntryRow(storage: ScopeStorage, transaction: SqlExecutor, changedEntry: DiaryEntry) {
+  const entry = {
+    ...changedEntry,
+    ...createChangeStamp(storage, changedEntry.updatedAt),
+    note: sanitiseText(changedEntry.note),
+  };
+  await diaryTable.writeRecord(transaction, entry);
+  return entry;
+}
+
 /** Returns null, and writes nothing, when the entry's session is absent or deleted. */
 export const insertDiaryEntry = (storage: ScopeStorage, newEntry: NewDiaryEntry): Promise<DiaryEntry | null> =>
-  storage.database.runTransaction(async transaction => {
-    if (newEntry.sessionId && !(await getSession(transaction, newEntry.sessionId))) return null;
-    const stamp = createChangeStamp(storage);
-    const entry = {
-      ...newEntry,
-      ...stamp,
-      id: storage.crypto.createUuid(),
-      note: sanitiseText(newEntry.note),
-      createdAt: stamp.updatedAt,
-      deletedAt: null,
-    };
-    await diaryTable.writeRecord(transaction, entry);
-    return entry;
-  });
+  storage.database.runTransaction(transaction => insertEntryRow(storage, transaction, newEntry));
 
 /** Returns null, and writes nothing, when the entry is absent or deleted. */
 export const updateDiaryEntry = (
@@ -84,15 +98,7 @@ export const updateDiaryEntry = (
 ): Promise<DiaryEntry | null> =>
   storage.database.runTransaction(async transaction => {
     const storedEntry = await getDiaryEntry(transaction, id);
-    if (!storedEntry) return null;
-    const entry = {
-      ...storedEntry,
-      ...changes,
-      ...createChangeStamp(storage, storedEntry.updatedAt),
-      note: sanitiseText(changes.note ?? storedEntry.note),
-    };
-    await diaryTable.writeRecord(transaction, entry);
-    return entry;
+    return storedEntry && updateEntryRow(storage, transaction, {...storedEntry, ...changes});
   });
 
 /** Idempotent. */
@@ -100,4 +106,26 @@ export const deleteDiaryEntry = (storage: ScopeStorage, id: string): Promise<voi
   storage.database.runTransaction(async transaction => {
     const entry = await getDiaryEntry(transaction, id);
     if (entry) await diaryTable.deleteRecord(storage, transaction, entry);
+  });
+
+export const hasDescription = ({noiseType, room, effect, note}: NewDiaryEntry): boolean =>
+  Boolean(noiseType || room || effect || sanitiseText(note));
+
+/** Sets or clears the exclusion of an event's time range, and keeps what the user wrote about it. Idempotent. */
+export const setEventExclusion = (storage: ScopeStorage, eventEntry: NewDiaryEntry): Promise<void> =>
+  storage.database.runTransaction(async transaction => {
+    const {startedAt, endedAt, isExcluded} = eventEntry;
+    const entries = (await listDiaryEntriesInRange(transaction, startedAt, endedAt)).filter(
+      ({kind}) => kind === 'event',
+    );
+    if (isExcluded) {
+      const entry = entries.find(candidate => candidate.startedAt === startedAt && candidate.endedAt === endedAt);
+      if (entry) await updateEntryRow(storage, transaction, {...entry, isExcluded});
+      else await insertEntryRow(storage, transaction, eventEntry);
+      return;
+    }
+    for (const entry of entries.filter(candidate => candidate.isExcluded)) {
+      if (hasDescription(entry)) await updateEntryRow(storage, transaction, {...entry, isExcluded});
+      else await diaryTable.deleteRecord(storage, transaction, entry);
+    }
   });

@@ -3,6 +3,7 @@ import type {Session} from '../../Models/Session';
 import type {SqlExecutor} from './Database';
 import {diaryTable, listDiaryEntries, listSessionDiaryEntries} from './DiaryRepository';
 import {discardRecording, getRecording, getRecordingPath, saveRecording} from './RecordingRepository';
+import {listReports, moveReport} from './ReportRepository';
 import type {ScopeStorage} from './ScopeStorage';
 import {deleteSessions} from './SessionDeletion';
 import {listSessions} from './SessionQueries';
@@ -23,13 +24,10 @@ export async function countGuestData({database}: ScopeStorage): Promise<GuestDat
   const [counts] = await database.query<GuestDataCounts>(
     `SELECT (SELECT count(*) FROM sessions) AS sessionCount,
             (SELECT count(*) FROM diary_entries) AS diaryEntryCount,
-            0 AS reportCount`,
+            (SELECT count(*) FROM reports) AS reportCount`,
   );
   return {...counts};
 }
-
-export const hasGuestData = async (guest: ScopeStorage): Promise<boolean> =>
-  Object.values(await countGuestData(guest)).some(count => count > 0);
 
 /** A copy keeps its `updatedAt`, so a repeated move can tell which side was edited since. */
 const stampCopy = <Model extends {updatedAt: number}>(account: ScopeStorage, record: Model) => ({
@@ -132,5 +130,6 @@ export async function moveGuestData(
   await guest.database.runTransaction(async transaction => {
     for (const entry of unmeasuredEntries) await diaryTable.deleteRecord(guest, transaction, entry);
   });
+  for (const report of await listReports(guest)) await moveReport(guest, account, report);
   onProgress?.(1);
 }

@@ -2,7 +2,7 @@ import type {Session} from '../../Models/Session';
 import type {SqlValue} from '../DatabaseDriver';
 import type {SqlExecutor} from './Database';
 import {sessionTable} from './SessionTable';
-import type {PageCursor} from './SyncedTable';
+import type {PageCursor, PageRequest} from './SyncedTable';
 
 const MS_PER_DAY = 86_400_000;
 const LOCAL_START_SQL = 'started_at + utc_offset_minutes * 60000';
@@ -12,13 +12,18 @@ export interface SessionFilter {
   fromDate?: string | null;
   toDate?: string | null;
   isTaggedOnly?: boolean;
+  nightId?: string;
 }
 
-function buildCondition({fromDate, toDate, isTaggedOnly}: SessionFilter, cursor?: PageCursor | null) {
+function buildCondition({fromDate, toDate, isTaggedOnly, nightId}: SessionFilter, cursor?: PageCursor | null) {
   const [firstDate, lastDate] = fromDate && toDate && fromDate > toDate ? [toDate, fromDate] : [fromDate, toDate];
   const terms = ['deleted_at IS NULL'];
   const parameters: SqlValue[] = [];
   if (isTaggedOnly) terms.push('report_tag = 1');
+  if (nightId) {
+    terms.push('night_id = ?');
+    parameters.push(nightId);
+  }
   if (cursor) {
     terms.push('(started_at, id) < (?, ?)');
     parameters.push(cursor.startedAt, cursor.id);
@@ -41,7 +46,7 @@ function buildCondition({fromDate, toDate, isTaggedOnly}: SessionFilter, cursor?
 export function listSessions(
   executor: SqlExecutor,
   filter: SessionFilter = {},
-  {cursor, limit = -1}: {cursor?: PageCursor | null; limit?: number} = {},
+  {cursor, limit = -1}: PageRequest = {},
 ): Promise<Session[]> {
   const {condition, parameters} = buildCondition(filter, cursor);
   return sessionTable.readRecords(executor, `WHERE ${condition} ORDER BY started_at DESC, id DESC LIMIT ?`, [

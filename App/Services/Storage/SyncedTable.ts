@@ -18,6 +18,11 @@ export interface PageCursor {
   id: string;
 }
 
+export interface PageRequest {
+  cursor?: PageCursor | null;
+  limit?: number;
+}
+
 const METADATA_FIELDS = ['id', 'syncState', 'mutationId', 'updatedAt', 'deletedAt'] as const;
 
 type ContentField<Model> = Exclude<keyof Model & string, (typeof METADATA_FIELDS)[number]>;

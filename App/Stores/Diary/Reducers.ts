@@ -1,3 +1,30 @@
-import {createReducer} from '@reduxjs/toolkit';
+import {createReducer, isAnyOf} from '@reduxjs/toolkit';
 
-export const diaryReducer = createReducer({}, builder => builder);
+import {extendList, markListFailed, markListLoading} from '../LocalList';
+import {
+  finishDiaryWrite,
+  loadDiary,
+  loadNextDiaryPage,
+  requestDiaryEntryDeletion,
+  setDiaryEntries,
+  setDiaryFailure,
+  submitDiaryEntry,
+} from './Actions';
+import {initialDiaryState} from './InitialState';
+
+export const diaryReducer = createReducer(initialDiaryState, builder =>
+  builder
+    .addCase(loadDiary, markListLoading)
+    .addCase(loadNextDiaryPage, extendList)
+    .addCase(setDiaryFailure, markListFailed)
+    .addCase(setDiaryEntries, (state, {payload}) => {
+      state.status = 'ready';
+      state.items = payload;
+    })
+    .addCase(finishDiaryWrite, state => {
+      state.isWriting = false;
+    })
+    .addMatcher(isAnyOf(submitDiaryEntry, requestDiaryEntryDeletion), state => {
+      state.isWriting = true;
+    }),
+);

@@ -1,0 +1,23 @@
+import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../../Theme';
+
+const MIN_DATE_FIELD_WIDTH = 132;
+
+export const useStyles = createThemedStyles(palette => ({
+  list: {flexGrow: 1, paddingHorizontal: Spacing.md, paddingBottom: Spacing.md},
+  listHeader: {gap: Spacing.sm, paddingTop: Spacing.md},
+  groupHeader: {paddingTop: Spacing.md},
+  nightRow: {paddingLeft: Spacing.sm, borderLeftWidth: Spacing.xs, borderLeftColor: palette.brand},
+  toolbarButton: {
+    ...CommonStyles.touchTarget,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.xs,
+    borderWidth: 1,
+    borderColor: palette.brand,
+    borderRadius: Sizes.controlRadius,
+    backgroundColor: palette.brandTint,
+  },
+  activeToolbarButton: {backgroundColor: palette.brand},
+  dateField: {flexGrow: 1, flexBasis: MIN_DATE_FIELD_WIDTH},
+}));

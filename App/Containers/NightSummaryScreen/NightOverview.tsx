@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {formatDuration, formatLevelWithUnit, formatTime} from '../../Helpers/Formatting';
+import {formatNightTitle, formatTimeRange, joinDetails} from '../../Helpers/SessionFormatting';
+import type {Night} from '../../Stores/NightSummary/InitialState';
+import {AppText} from '../../Components/AppText';
+import {InfoCard} from '../../Components/InfoCard';
+import {InfoRow} from '../../Components/InfoRow';
+
+function EventTotals({night: {events, sessions}}: {night: Night}) {
+  const {t} = useTranslation();
+  const loudestEvent = events.reduce((loudest, event) => (event.maxDb > loudest.maxDb ? event : loudest));
+  const session = sessions.find(({id}) => id === loudestEvent.sessionId);
+  const durationSec = events.reduce((total, event) => total + event.endSec - event.startSec, 0);
+  return (
+    <>
+      <InfoRow
+        label={t('nightSummary.loudest')}
+        value={t('nightSummary.levelAtTime', {
+          level: formatLevelWithUnit(loudestEvent.maxDb),
+          time: formatTime(loudestEvent.startedAt, session?.utcOffsetMinutes),
+        })}
+      />
+      <InfoRow label={t('nightSummary.eventDuration')} value={formatDuration(durationSec)} />
+    </>
+  );
+}
+
+export function NightOverview({night}: {night: Night}) {
+  const {t} = useTranslation();
+  const {sessions, events, excludedEvents, leqDb, backgroundDb} = night;
+  const [firstSession, lastSession] = [sessions[0], sessions[sessions.length - 1]];
+  return (
+    <>
+      <View>
+        <AppText variant="small" colour="secondaryText">
+          {joinDetails([formatNightTitle(firstSession, lastSession), formatTimeRange(firstSession, lastSession)])}
+        </AppText>
+        <AppText role="heading" variant="heading">
+          {t('nightSummary.headline', {count: events.length})}
+        </AppText>
+      </View>
+      <InfoCard>
+        {events.length > 0 && <EventTotals night={night} />}
+        {leqDb !== null && (
+          <InfoRow testID="night-avg" label={t('sessionDetail.average')} value={formatLevelWithUnit(leqDb)} />
+        )}
+        {backgroundDb !== null && <InfoRow label={t('indicators.la90Db')} value={formatLevelWithUnit(backgroundDb)} />}
+        <InfoRow
+          testID="night-duration"
+          label={t('nightSummary.measured')}
+          value={formatDuration(night.measuredDurationSec)}
+        />
+        {excludedEvents.length > 0 && (
+          <AppText variant="small" colour="secondaryText">
+            {t('nightSummary.excluded', {count: excludedEvents.length})}
+          </AppText>
+        )}
+      </InfoCard>
+    </>
+  );
+}

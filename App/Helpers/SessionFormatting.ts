@@ -1,0 +1,42 @@
+import {i18n} from '../Localization';
+import type {DiaryEntry} from '../Models/DiaryEntry';
+import {formatInstant, formatTime} from './Formatting';
+
+interface LocalInterval {
+  startedAt: number;
+  endedAt: number;
+  utcOffsetMinutes: number;
+}
+
+export const joinDetails = (details: (string | null | false)[]): string => details.filter(Boolean).join(' · ');
+
+export const formatDay = (instant: number, utcOffsetMinutes: number): string =>
+  formatInstant(instant, 'ddd D MMM YYYY', utcOffsetMinutes);
+
+export const formatTimeWithSeconds = (instant: number, utcOffsetMinutes?: number): string =>
+  formatInstant(instant, 'HH:mm:ss', utcOffsetMinutes);
+
+/** From the start of `first` to the end of `last`, each at its own UTC offset. One time when both are equal. */
+export function formatTimeRange(first: LocalInterval, last = first): string {
+  const startTime = formatTime(first.startedAt, first.utcOffsetMinutes);
+  const endTime = formatTime(last.endedAt, last.utcOffsetMinutes);
+  return startTime === endTime ? startTime : `${startTime}–${endTime}`;
+}
+
+/** "Night of 6–7 Jan 2027". */
+export function formatNightTitle(first: LocalInterval, last: LocalInterval): string {
+  const formatStart = (pattern: string) => formatInstant(first.startedAt, pattern, first.utcOffsetMinutes);
+  const formatEnd = (pattern: string) => formatInstant(last.endedAt, pattern, last.utcOffsetMinutes);
+  const startDate = formatStart(formatStart('M') === formatEnd('M') ? 'D' : 'D MMM');
+  const prefix = formatStart('D') === formatEnd('D') ? '' : `${startDate}–`;
+  return i18n.t('history.night', {dates: prefix + formatEnd('D MMM YYYY')});
+}
+
+/** "Footsteps · Bedroom · Woke me up". Empty when nothing is set. */
+export const formatLabel = (label: Pick<DiaryEntry, 'noiseType' | 'room' | 'effect' | 'isExcluded'>): string =>
+  joinDetails([
+    label.isExcluded && i18n.t('diary.exclusion'),
+    label.noiseType && i18n.t(`noiseTypes.${label.noiseType}`),
+    label.room && i18n.t(`rooms.${label.room}`),
+    label.effect && i18n.t(`effects.${label.effect}`),
+  ]);

@@ -1,0 +1,8 @@
+import type {DiaryEntry} from '../../Models/DiaryEntry';
+import {createLocalList, type LocalList} from '../LocalList';
+
+interface DiaryState extends LocalList<DiaryEntry> {
+  isWriting: boolean;
+}
+
+export const initialDiaryState: DiaryState = {...createLocalList<DiaryEntry>(), isWriting: false};
