@@ -52,7 +52,7 @@ export function getExcludedRanges(
   return mergedRanges;
 }
 
-function findMaxDb(lafmax: Int16Array, startSec: number, endSec: number): number {
+export function findMaxDb(lafmax: Int16Array, startSec: number, endSec: number): number {
   let maxTenths = 0;
   for (let index = startSec; index < endSec; index++) if (lafmax[index] > maxTenths) maxTenths = lafmax[index];
   return maxTenths / 10;

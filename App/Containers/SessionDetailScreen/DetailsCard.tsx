@@ -2,16 +2,11 @@ import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
 import {formatOffset, getUtcOffsetMinutes} from '../../Helpers/Formatting';
-import {getCellCentre} from '../../../core/geo/cell';
+import {formatCellCentre} from '../../Helpers/MapFormatting';
 import type {Session} from '../../Models/Session';
 import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';
 import {ExplainedRow} from './ExplainedRow';
-
-function formatCellCentre(cellId: string) {
-  const {lat, lon} = getCellCentre(cellId);
-  return `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
-}
 
 export function DetailsCard({session}: {session: Session}) {
   const {t} = useTranslation();
