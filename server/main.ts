@@ -1,5 +1,4 @@
 import {Socket} from 'node:net';
-import {setInterval} from 'node:timers';
 
 import closeWithGrace from 'close-with-grace';
 import {z} from 'zod';
@@ -67,7 +66,7 @@ runCommand(async () => {
   closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger: app.log}, async ({err}) => {
     if (err) app.log.error({err}, 'uncaught error');
     // close() ends only the keep-alive connections that are idle when it is called.
-    setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
     await database.destroy();
   });

@@ -1,5 +1,3 @@
-import {clearInterval, setInterval} from 'node:timers';
-
 import {sql} from 'kysely';
 
 import type {Server} from '../context';
@@ -19,6 +17,6 @@ export async function purgeExpiredCredentials(database: Database): Promise<void>
 export function scheduleCredentialPurge(app: Server, database: Database): void {
   const timer = setInterval(() => {
     purgeExpiredCredentials(database).catch(error => app.log.warn({err: error}, 'credential purge failed'));
-  }, PURGE_INTERVAL_MS).unref();
+  }, PURGE_INTERVAL_MS);
   app.addHook('onClose', async () => clearInterval(timer));
 }
