@@ -2,7 +2,10 @@ import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {request as createHttpRequest} from 'node:http';
 
-import {createHttpClient} from './support/httpClient';
+import {startApiServer} from '../../dev/server/startApiServer';
+import {IDENTITY_TOKEN_PATH} from '../../dev/standIns/testLogins';
+import {createDatabase} from '../../server/database/connection';
+import {createHttpClient, fetchBody} from './support/httpClient';
 import {createSessionChange, postSync, pullAllRecords} from './support/syncFixtures';
 import {createTestDeployment} from './support/testDeployment';
 
@@ -21,6 +24,30 @@ describe('the production bundle outside the checkout', () => {
     const session = createSessionChange();
     await postSync(account, [session]);
     expect(await pullAllRecords({request: createHttpClient(second.url, account.accessToken)})).toMatchObject([session]);
+  });
+
+  test('refuses test logins and the tokens of a development server on the same database', async () => {
+    const database = createDatabase(deployment.databaseUrl);
+    const devServer = await startApiServer({database, port: 0, environment: {}, seed: async () => {}});
+    const devClient = {request: createHttpClient(devServer.url)};
+    try {
+      for (const provider of ['google', 'apple']) {
+        const login = {provider, subject: 'moderator'};
+        const credential = await fetchBody(devClient, 'POST', IDENTITY_TOKEN_PATH, login);
+        const signIn = async client => {
+          const nonce = provider === 'apple' && (await fetchBody(client, 'POST', '/auth/nonce'));
+          return client.request('POST', `/auth/${provider}`, {body: {...credential, ...nonce}});
+        };
+        const devResponse = await signIn(devClient);
+        expect(devResponse.status).toBe(200);
+        expect((await signIn(first)).status).toBe(401);
+        expect((await createHttpClient(first.url, devResponse.body.accessToken)('GET', '/blocks')).status).toBe(401);
+        expect((await first.request('POST', IDENTITY_TOKEN_PATH, {body: login})).status).toBe(404);
+      }
+    } finally {
+      await devServer.app.close();
+      await database.destroy();
+    }
   });
 
   test('grants and removes the moderator role with the operator command', async () => {

@@ -25,3 +25,14 @@ export function createHttpClient(baseUrl: string, accessToken?: string) {
     };
   };
 }
+
+export interface ApiClient {
+  request: ReturnType<typeof createHttpClient>;
+}
+
+/** Returns the response body, and throws unless the request succeeds. */
+export async function fetchBody(client: ApiClient, method: string, path: string, body?: object) {
+  const {status, body: responseBody} = await client.request(method, path, {body});
+  if (status >= 300) throw new Error(`${method} ${path} failed with ${status}: ${responseBody.message}`);
+  return responseBody;
+}

@@ -4,11 +4,7 @@ import {ENCODED_SECOND_BYTE_LENGTH} from '../../../core/acoustics/levelSeries';
 import {AUDIO_PART_BYTE_LENGTH} from '../../../core/contracts/audio';
 import type {SyncChange, SyncRecord, SyncResponse} from '../../../core/contracts/sync';
 import type {DiaryEntryData, SessionData} from '../../../core/contracts/syncEntities';
-import type {createHttpClient} from './httpClient';
-
-export interface ApiClient {
-  request: ReturnType<typeof createHttpClient>;
-}
+import {type ApiClient, fetchBody} from './httpClient';
 
 const STARTED_AT = Date.UTC(2025, 2, 1, 14);
 
@@ -84,11 +80,8 @@ export function createRecording(byteLength: number) {
   };
 }
 
-export async function postSync(client: ApiClient, changes: object[], cursor = 0): Promise<SyncResponse> {
-  const {status, body} = await client.request('POST', '/sync', {body: {cursor, changes}});
-  if (status !== 200) throw new Error(`POST /sync failed with ${status}: ${body.message}`);
-  return body;
-}
+export const postSync = (client: ApiClient, changes: object[], cursor = 0): Promise<SyncResponse> =>
+  fetchBody(client, 'POST', '/sync', {cursor, changes});
 
 export async function pullAllRecords(client: ApiClient, cursor = 0): Promise<SyncRecord[]> {
   const page = await postSync(client, [], cursor);
