@@ -5,7 +5,7 @@ import {i18n} from '../Localization';
 import {BackendError} from '../Services/Backend/BackendError';
 import {deletePushToken, savePushToken} from '../Services/Backend/PushApi';
 import type {PushMessage} from '../Services/PushService';
-import {selectIsSignedIn} from '../Stores/Account/Selectors';
+import {selectAccountState, selectIsSignedIn} from '../Stores/Account/Selectors';
 import {openSystemSettings} from '../Stores/Permissions/Actions';
 import {openNotifiedPost, toggleNotifications} from '../Stores/Push/Actions';
 import {setAccountScope, setForeground, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
@@ -58,7 +58,8 @@ function* watchRegistrationChanges() {
   for (;;) {
     yield* take(triggerChannel);
     const {areNotificationsEnabled} = yield* select(selectSettings);
-    if (yield* select(selectIsForeground)) yield* updateRegistration(areNotificationsEnabled);
+    const isSigningOut = (yield* select(selectAccountState)).runningOperation === 'signOut';
+    if (!isSigningOut && (yield* select(selectIsForeground))) yield* updateRegistration(areNotificationsEnabled);
   }
 }
 

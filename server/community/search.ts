@@ -41,8 +41,9 @@ function listIndexTerms(word: string): string[] {
 /** Returns the SQL expression for posts.search_vector. */
 export function buildSearchVector(...texts: string[]) {
   const words = splitWords(texts.join(' '));
+  const spacedWords = words.filter(word => !UNSPACED_WORD.test(word));
   return sql<string>`array_to_tsvector(${words.flatMap(listIndexTerms)}::text[] || array(
-    select unnest(ts_lexize('english_stem', word)) from unnest(${words}::text[]) as word
+    select unnest(ts_lexize('english_stem', word)) from unnest(${spacedWords}::text[]) as word
   ))`;
 }
 
