@@ -9,13 +9,18 @@ import {readDeletionStates, writeDeletionState} from '../Services/Storage/Deleti
 import {selectAccount, selectAccountState} from '../Stores/Account/Selectors';
 import {showToast} from '../Stores/Runtime/Actions';
 import {selectAccountScope, selectIsOnline} from '../Stores/Runtime/Selectors';
+import {updateSettings} from '../Stores/Settings/Actions';
+import {selectSettings} from '../Stores/Settings/Selectors';
 import {showAccountError} from './AccountError';
+import {finishActiveMeasurement} from './MeasurementSaga';
 import {getDependencies, reportFailure} from './SagaContext';
 import {leaveAccountScope, probeRequestedDeletion} from './SignOutSaga';
 
 /** Returns false after a failure, which leaves the journal entry for the next launch. */
 function* wipeAccountScope(accountScope: string) {
   const {backend, keyValueStorage, scopeManager} = yield* getDependencies();
+  const {unseenNight} = yield* select(selectSettings);
+  if (unseenNight?.accountScope === accountScope) yield* put(updateSettings({unseenNight: null}));
   try {
     yield* call(scopeManager.wipeScope, accountScope);
     // The tokens go after the data: if the journal could not be written, their rejection repeats the wipe.
@@ -41,6 +46,7 @@ export function* completeDeletion(accountScope: string) {
   yield* call(writeDeletionState, (yield* getDependencies()).keyValueStorage, accountScope, 'confirmed' as const);
   const isActiveScope = accountScope === (yield* select(selectAccountScope));
   if (isActiveScope) yield* call(leaveAccountScope);
+  yield* call(finishActiveMeasurement, accountScope);
   const isWiped = yield* call(wipeAccountScope, accountScope);
   if (isActiveScope && isWiped) yield* put(showToast({severity: 'success', message: i18n.t('account.deletion.done')}));
 }

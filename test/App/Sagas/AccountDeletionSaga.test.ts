@@ -10,6 +10,7 @@ import {
   saveMemberSession,
   signIn,
   startMemberApp,
+  startRecordedMeasurement,
   waitForSync,
   waitForWipe,
 } from './support/accountApp';
@@ -107,4 +108,14 @@ test('other phones wipe the scope when they reconnect or sign out, and bring not
   await waitForSync(offlineApp);
   expect(await listNotes(offlineApp)).toEqual([]);
   expect(server.auth.findAccount('member').listRecords()).toEqual([]);
+});
+
+test("deletion ends the account's running measurement and leaves none of its audio", async () => {
+  const app = await startMemberApp(server);
+  await startRecordedMeasurement(app, 'running');
+  await runAccountOperation(app, requestAccountDeletion());
+  await waitForWipe(app, app.accountScope);
+  expect(app.services.audioCapture.isCapturing).toBe(false);
+  expect(await listNotes(app)).toEqual([]);
+  expect(app.navigation.navigate).not.toHaveBeenCalled();
 });

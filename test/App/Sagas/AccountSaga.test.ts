@@ -6,6 +6,8 @@ import {
   selectIsModerator,
   selectIsSignedIn,
 } from '../../../App/Stores/Account/Selectors';
+import {stopMeasurement} from '../../../App/Stores/Measurement/Actions';
+import {selectMeasurementStatus} from '../../../App/Stores/Measurement/Selectors';
 import {retryLaunch} from '../../../App/Stores/Runtime/Actions';
 import {selectLaunchStatus} from '../../../App/Stores/Runtime/Selectors';
 import {requestSync} from '../../../App/Stores/Sync/Actions';
@@ -13,7 +15,15 @@ import {startTestApp} from '../../support/startTestApp';
 import {waitUntil} from '../../support/waitUntil';
 import {createErrorResponse, dropRequest, startFakeServer} from '../Services/Sync/support/fakeBackend';
 import {insertLocalSession} from '../Services/Sync/support/syncDevice';
-import {listNotes, runAccountOperation, signIn, startGuestApp, startMemberApp, waitForSync} from './support/accountApp';
+import {
+  listNotes,
+  runAccountOperation,
+  signIn,
+  startGuestApp,
+  startMemberApp,
+  startRecordedMeasurement,
+  waitForSync,
+} from './support/accountApp';
 
 let server;
 
@@ -122,4 +132,27 @@ test('a guest move that fails on a full disk loses nothing, and syncs when repea
   expect(account.getAudio(recordingId)).toEqual(audio);
   expect(await listNotes(app, 'guest')).toEqual([]);
   expect(selectAccountState(app.getState())).toMatchObject({dialog: null, guestDataCounts: null});
+});
+
+test('a measurement is saved in the scope that it started in, whoever signs in meanwhile', async () => {
+  const app = await startGuestApp(server);
+  async function finishMeasurement() {
+    await app.services.audioCapture.emitTone({levelDb: 60, durationSec: 1});
+    app.dispatch(stopMeasurement());
+    await app.waitForState(state => selectMeasurementStatus(state) === 'idle');
+  }
+  await startRecordedMeasurement(app, 'guest');
+  const memberScope = await signIn(app);
+  await finishMeasurement();
+  expect(await app.waitForState(state => selectAccountState(state).guestDataCounts)).toMatchObject({sessionCount: 1});
+
+  await startRecordedMeasurement(app, 'member');
+  await runAccountOperation(app, requestSignOut());
+  await signIn(app, 'other');
+  await finishMeasurement();
+  await waitForSync(app);
+  expect(await listNotes(app, 'guest')).toEqual(['guest']);
+  expect(await listNotes(app, memberScope)).toEqual(['member']);
+  expect(await listNotes(app)).toEqual([]);
+  expect(server.listRequests('POST /sync').flatMap(({body}) => body.changes)).toEqual([]);
 });

@@ -1,8 +1,10 @@
 import {listSessions} from '../../../../App/Services/Storage/SessionQueries';
 import {requestSignIn} from '../../../../App/Stores/Account/Actions';
 import {selectAccountState} from '../../../../App/Stores/Account/Selectors';
+import {setNote, startMeasurement} from '../../../../App/Stores/Measurement/Actions';
 import {notifyDataChange} from '../../../../App/Stores/Runtime/Actions';
 import {selectAccountScope} from '../../../../App/Stores/Runtime/Selectors';
+import {updateSettings} from '../../../../App/Stores/Settings/Actions';
 import {selectHasUnsyncedData, selectSyncState} from '../../../../App/Stores/Sync/Selectors';
 import {createTestServices} from '../../../support/createTestServices';
 import {startTestApp} from '../../../support/startTestApp';
@@ -48,6 +50,14 @@ export async function startMemberApp(server, {subject = 'member', startApp = sta
   const session = await saveMemberSession(app, {note: 'synced', audioByteLength: 1000});
   await waitForSync(app);
   return {...app, accountScope, session};
+}
+
+export async function startRecordedMeasurement(app, note: string) {
+  app.dispatch(updateSettings({isAudioRecordingEnabled: true}));
+  app.dispatch(setNote(note));
+  app.dispatch(startMeasurement());
+  await waitUntil(() => app.services.audioCapture.isCapturing);
+  await app.services.audioCapture.emitTone({levelDb: 60, durationSec: 6});
 }
 
 export async function listNotes(app, accountScope = selectAccountScope(app.getState())) {
