@@ -8,6 +8,7 @@ import {getSetting} from './environment';
 const DEFAULT_DATABASE_NAME = 'noisedocket';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const INVALID_CATALOG_NAME = '3D000';
+export const INSUFFICIENT_PRIVILEGE = '42501';
 const URL_PATH = /^([^:]+:\/\/[^/?]*)[^?]*/;
 
 /** DATABASE_URL, or else the local server as psql reaches it: the Unix socket and the operating-system user. */
@@ -35,19 +36,27 @@ async function executeStatement(databaseUrl: string, statement: string): Promise
   }
 }
 
+const hasSqlState = (error: unknown, code: string) => error instanceof DatabaseError && error.code === code;
 const getQuotedName = (databaseUrl: string) => escapeIdentifier(new Client(databaseUrl).database ?? '');
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   try {
     await executeStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
-    if (!(error instanceof DatabaseError && error.code === INVALID_CATALOG_NAME)) throw error;
+    if (!hasSqlState(error, INVALID_CATALOG_NAME)) throw error;
     const statement = `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`;
     await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
   }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const statement = `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)} WITH (FORCE)`;
-  await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  const statement = `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)}`;
+  try {
+    await executeStatement(maintenanceUrl, `${statement} WITH (FORCE)`);
+  } catch (error) {
+    // FORCE fails on a process that this role may not end, such as autovacuum, which the plain form cancels.
+    if (!hasSqlState(error, INSUFFICIENT_PRIVILEGE)) throw error;
+    await executeStatement(maintenanceUrl, statement);
+  }
 }

@@ -3,6 +3,8 @@ import {join} from 'node:path';
 import {parseEnv} from 'node:util';
 
 export const PROJECT_DIRECTORY = join(__dirname, '..');
+export const DEFAULT_PORT = 3000;
+export const DEFAULT_PREVIEW_PORT = 5173;
 
 const ENV_FILE_PATH = join(PROJECT_DIRECTORY, '.env');
 

@@ -5,7 +5,7 @@ import {parseEnvironment} from '../server/config';
 import {createDatabase, type Database} from '../server/database/connection';
 import {migrateDatabase} from '../server/database/migrate';
 import {createDatabaseIfMissing, getDatabaseUrl} from './databaseUrl';
-import {readEnvironment} from './environment';
+import {DEFAULT_PORT, DEFAULT_PREVIEW_PORT, readEnvironment} from './environment';
 import {seedDatabase} from './seed/seedDatabase';
 import {findChromium} from './server/chromium';
 import {formatDatabaseAdvice} from './server/databaseAdvice';
@@ -14,7 +14,10 @@ import {createPreviewServerConfig} from './server/previewServerConfig';
 import {startApiServer} from './server/startApiServer';
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
-const portsSchema = z.object({PORT: portSchema.default(3000), PREVIEW_PORT: portSchema.default(5173)});
+const portsSchema = z.object({
+  PORT: portSchema.default(DEFAULT_PORT),
+  PREVIEW_PORT: portSchema.default(DEFAULT_PREVIEW_PORT),
+});
 
 /** Prints the cause and returns null when PostgreSQL cannot be used. */
 async function prepareDatabase(): Promise<Database | null> {

@@ -1,5 +1,8 @@
 import {Client, escapeIdentifier} from 'pg';
 
+import {INSUFFICIENT_PRIVILEGE} from '../databaseUrl';
+
+const INVALID_AUTHORIZATION = '28000';
 const IS_MACOS = process.platform === 'darwin';
 const SUPERUSER_PREFIX = IS_MACOS ? '' : 'sudo -u postgres ';
 const START_COMMAND = IS_MACOS ? 'brew services start postgresql' : 'sudo service postgresql start';
@@ -9,10 +12,10 @@ function getCorrection(databaseUrl: string, {code, message}: NodeJS.ErrnoExcepti
   if (code === 'ERR_INVALID_URL') return ['Correct the address', SET_URL_COMMAND];
   const {user = '', database} = new Client(databaseUrl);
   if (code === 'ECONNREFUSED' || code === 'ENOENT') return ['Start PostgreSQL, or set DATABASE_URL', START_COMMAND];
-  if (code === '28000' && message.includes('does not exist')) {
+  if (code === INVALID_AUTHORIZATION && message.includes('does not exist')) {
     return ['Create the role', `${SUPERUSER_PREFIX}createuser --createdb ${user}`];
   }
-  if (code === '42501') {
+  if (code === INSUFFICIENT_PRIVILEGE) {
     const statement = message.includes('create database')
       ? `ALTER ROLE ${escapeIdentifier(user)} CREATEDB`
       : `ALTER DATABASE ${escapeIdentifier(database ?? '')} OWNER TO ${escapeIdentifier(user)}`;

@@ -8,7 +8,7 @@ export type SoundGenerator = () => number;
 
 const PINK_OCTAVE_COUNT = 12;
 /** The A-weighted RMS of the unscaled sum of the octave rows, measured with the app's meter. */
-const PINK_A_WEIGHTED_RMS = 1.4;
+const PINK_A_WEIGHTED_RMS = 1.268;
 const ROOM_LEVEL_DB = 32;
 const STEP_INTERVAL_SEC = 0.55;
 const STEPS_PER_WALK = 9;

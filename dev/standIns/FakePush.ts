@@ -1,4 +1,6 @@
 import type {PushMessage, PushService} from '../../App/Services/PushService';
+import type {Post} from '../../core/contracts/community';
+import type {Page} from '../../core/contracts/paging';
 
 export interface FakePush extends PushService {
   emitMessage(message: PushMessage): void;
@@ -16,4 +18,11 @@ export function createFakePush({requestPermission, register}: Omit<PushService, 
     },
     emitMessage: message => handlers.forEach(handler => handler(message)),
   };
+}
+
+/** The message opens the newest post, if the server has one. */
+export async function createSampleMessage(apiBaseUrl: string): Promise<PushMessage> {
+  const response = await fetch(`${apiBaseUrl}/posts`).catch(() => null);
+  const post = response?.ok ? ((await response.json()) as Page<Post>).items.at(0) : undefined;
+  return {title: 'New comment', body: post?.title ?? 'This is a test message.', postId: post?.id};
 }

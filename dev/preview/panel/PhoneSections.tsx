@@ -1,6 +1,4 @@
-import type {Post} from '../../../core/contracts/community';
-import type {Page} from '../../../core/contracts/paging';
-import {API_PATH_PREFIX} from '../../previewRoutes';
+import {createSampleMessage} from '../../standIns/FakePush';
 import {simulation} from '../deviceState';
 import {DEFAULT_SIMULATION, PERMISSION_LABELS, useObservableValue, type Simulation} from '../simulation';
 import {ChoiceGroup, Section, useCommand, type SectionProps} from './controls';
@@ -33,11 +31,6 @@ export function DataSection({getControls}: SectionProps) {
   );
 }
 
-async function fetchNewestPost(): Promise<Post | undefined> {
-  const response = await fetch(`${API_PATH_PREFIX}/posts`).catch(() => null);
-  return response?.ok ? ((await response.json()) as Page<Post>).items[0] : undefined;
-}
-
 export function PhoneSection({getControls}: SectionProps) {
   const {position, network, storage, isMicrophoneBusy} = useObservableValue(simulation);
   const {status, runCommand} = useCommand();
@@ -52,8 +45,7 @@ export function PhoneSection({getControls}: SectionProps) {
     if (!store.getState().settings.areNotificationsEnabled) {
       throw new Error('Turn on notifications in the app’s Settings first.');
     }
-    const post = await fetchNewestPost();
-    services.push.emitMessage({title: 'New comment', body: post?.title ?? 'This is a test message.', postId: post?.id});
+    services.push.emitMessage(await createSampleMessage(services.config.apiBaseUrl));
     return 'Push message sent.';
   }
 

@@ -39,11 +39,11 @@ main {
 
 .panel {
   flex: 1 1 360px;
-  max-width: 800px;
+  max-width: 864px;
 }
 
 .sections {
-  columns: 360px;
+  columns: 400px;
   column-gap: 16px;
 }
 
@@ -114,7 +114,7 @@ section {
 
 .field {
   display: grid;
-  grid-template-columns: 92px 1fr;
+  grid-template-columns: 100px 1fr;
   align-items: center;
   min-height: 36px;
 }
@@ -135,10 +135,11 @@ section {
 button {
   position: relative;
   display: grid;
-  flex: 1 0 22%;
+  flex: 1 0 0;
   place-items: center;
   box-sizing: border-box;
   min-height: 36px;
+  padding: 0 4px;
   border: 1px solid var(--separator);
   border-radius: 6px;
   white-space: nowrap;

@@ -10,6 +10,7 @@ import {getEffectiveSoundSource, simulation} from '../deviceState';
 
 const CHUNK_DURATION_MS = 100;
 const CHUNKS_PER_SECOND = 1000 / CHUNK_DURATION_MS;
+const FAST_FORWARD_CHUNKS_PER_TASK = 5 * CHUNKS_PER_SECOND;
 const MAX_SOUND_FILE_BYTES = 200e6;
 
 let fileSamples: Float32Array = new Float32Array(1);
@@ -76,7 +77,7 @@ export function startSimulatedCapture(listener: CaptureListener) {
     async fastForward(durationSec: number) {
       for (let chunkCount = 1; chunkCount <= Math.round(durationSec * CHUNKS_PER_SECOND) && isRunning; chunkCount++) {
         emitChunk();
-        if (chunkCount % CHUNKS_PER_SECOND === 0) await new Promise(resolve => setTimeout(resolve));
+        if (chunkCount % FAST_FORWARD_CHUNKS_PER_TASK === 0) await new Promise(resolve => setTimeout(resolve));
       }
     },
   };

@@ -13,14 +13,15 @@ export const createLaunchOptions = (extraArguments: string[] = []) => ({
   args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
 });
 
+export function encodeWav(samples: Int16Array) {
+  const wav = new WaveFile();
+  wav.fromScratch(1, CAPTURE_SAMPLE_RATE_HZ, '16', samples);
+  return wav.toBuffer();
+}
+
 /** Chromium's fake input device loops the file at `wavPath`, which it reads each time a capture starts. */
 export function createFakeMicrophone(wavPath: string) {
-  function setSamples(samples: Int16Array) {
-    const wav = new WaveFile();
-    wav.fromScratch(1, CAPTURE_SAMPLE_RATE_HZ, '16', samples);
-    writeFileSync(wavPath, wav.toBuffer());
-  }
-
+  const setSamples = (samples: Int16Array) => writeFileSync(wavPath, encodeWav(samples));
   return {
     chromiumArguments: [
       '--use-fake-ui-for-media-stream',
