@@ -10,7 +10,7 @@ const FADE_DURATION_MS = 120;
 interface CentredModalProps {
   title: string;
   children: ReactNode;
-  onDismiss(): void;
+  onDismiss?(): void;
 }
 
 /** Open while mounted. Closing has no animation, since iOS cannot present a modal while another is leaving. */
@@ -24,8 +24,8 @@ export function CentredModal({title, children, onDismiss}: CentredModalProps) {
       animationIn="fadeIn"
       animationInTiming={FADE_DURATION_MS}
       backdropTransitionInTiming={FADE_DURATION_MS}
-      onBackdropPress={() => onDismiss()}
-      onBackButtonPress={() => onDismiss()}
+      onBackdropPress={() => onDismiss?.()}
+      onBackButtonPress={() => onDismiss?.()}
     >
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={CommonStyles.padded} keyboardShouldPersistTaps="handled">

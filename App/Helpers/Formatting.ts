@@ -14,6 +14,9 @@ export function formatInstant(instant: number, pattern: string, utcOffsetMinutes
 export const formatDate = (instant: number, utcOffsetMinutes?: number): string =>
   formatInstant(instant, 'D MMM YYYY', utcOffsetMinutes);
 
+export const formatIsoDate = (instant: number, utcOffsetMinutes?: number): string =>
+  formatInstant(instant, 'YYYY-MM-DD', utcOffsetMinutes);
+
 export const formatTime = (instant: number, utcOffsetMinutes?: number): string =>
   formatInstant(instant, 'HH:mm', utcOffsetMinutes);
 

@@ -1,11 +1,14 @@
 import type {ReportDetails} from '../../core/report/reportDetails';
 
-export interface Report extends ReportDetails {
-  id: string;
-  accountScope: string;
-  /** Inclusive, as YYYY-MM-DD. */
+/** Inclusive, as YYYY-MM-DD. */
+export interface DateRange {
   fromDate: string;
   toDate: string;
+}
+
+export interface Report extends ReportDetails, DateRange {
+  id: string;
+  accountScope: string;
   sessionIds: string[];
   createdAt: number;
   /** The encrypted PDF, relative to the scope's directory. */

@@ -1,13 +1,13 @@
-import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CommonStyles, usePalette} from '../../Theme';
+import {CommonStyles} from '../../Theme';
 import {settingsStyles} from './SettingsScreenStyle';
 import {formatOffset} from '../../Helpers/Formatting';
 import {MAX_OFFSET_DB, MIN_OFFSET_DB, OFFSET_STEP_DB} from '../../../core/contracts/sessionLimits';
 import type {CalibrationSetting} from '../../Models/DeviceCalibration';
+import {AppSlider} from '../../Components/AppSlider';
 import {AppText} from '../../Components/AppText';
 import {IconButton} from '../../Components/IconButton';
 import {InfoCard} from '../../Components/InfoCard';
@@ -19,12 +19,10 @@ interface OffsetCardProps {
 
 export function OffsetCard({calibration, onChange}: OffsetCardProps) {
   const {t} = useTranslation();
-  const palette = usePalette();
   const [draggedOffsetDb, setDraggedOffsetDb] = useState<number | null>(null);
   const {offsetDb, method} = calibration;
 
   function changeOffset(newOffsetDb: number) {
-    setDraggedOffsetDb(null);
     if (newOffsetDb !== offsetDb) onChange({offsetDb: newOffsetDb, method: newOffsetDb === 0 ? 'none' : 'manual'});
   }
 
@@ -49,18 +47,15 @@ export function OffsetCard({calibration, onChange}: OffsetCardProps) {
           onPress={() => changeOffset(offsetDb + OFFSET_STEP_DB)}
         />
       </View>
-      <Slider
-        aria-label={t('settings.offset.title')}
-        style={settingsStyles.slider}
+      <AppSlider
+        label={t('settings.offset.title')}
+        value={offsetDb}
+        valueText={formatOffset(offsetDb)}
         minimumValue={MIN_OFFSET_DB}
         maximumValue={MAX_OFFSET_DB}
         step={OFFSET_STEP_DB}
-        value={offsetDb}
-        minimumTrackTintColor={palette.link}
-        maximumTrackTintColor={palette.inputBorder}
-        thumbTintColor={palette.link}
-        onValueChange={setDraggedOffsetDb}
-        onSlidingComplete={changeOffset}
+        onDrag={setDraggedOffsetDb}
+        onChange={changeOffset}
       />
       <AppText variant="small" colour="secondaryText" style={CommonStyles.centredText}>
         {t(`calibrationMethods.${method}`)}

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {CommonStyles, usePalette} from '../../Theme';
+import {usePreviewStyles} from './ReportPreviewScreenStyle';
+import {formatDateTime, formatDuration, formatLevel, formatOffset} from '../../Helpers/Formatting';
+import {joinDetails} from '../../Helpers/SessionFormatting';
+import type {ReportSession} from '../../../core/report/reportTypes';
+import {AppText} from '../../Components/AppText';
+import {LinkButton} from '../../Components/LinkButton';
+import {SectionLabel} from '../../Components/SectionLabel';
+
+const LEVEL_COLUMNS = ['avgLeqDb', 'maxDb', 'minDb'] as const;
+const INITIAL_ROW_COUNT = 8;
+const PAGE_ROW_COUNT = 50;
+
+function SessionTableRow({session}: {session: ReportSession}) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const styles = usePreviewStyles();
+  const start = formatDateTime(session.startedAt, session.utcOffsetMinutes);
+  const details = joinDetails([
+    formatDuration(session.durationSec),
+    t(`bands.${session.band}`),
+    t(session.recordingId ? 'report.preview.hasAudio' : 'report.preview.noAudio'),
+    t('measure.offset', {offset: formatOffset(session.offsetDb)}),
+  ]);
+  const levelLabels = LEVEL_COLUMNS.map(name => `${t(`report.totals.${name}`)} ${formatLevel(session[name])}`);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[start, ...levelLabels, details].join(', ')}
+      testID="report-row"
+      style={styles.tableRow}
+    >
+      <View style={CommonStyles.row}>
+        <AppText variant="smallBold" style={CommonStyles.fill}>
+          {start}
+        </AppText>
+        {LEVEL_COLUMNS.map((name, index) => (
+          <AppText
+            key={name}
+            variant={index === 0 ? 'smallBold' : 'small'}
+            style={[styles.levelCell, index === 0 && {color: palette.bands[session.band]}]}
+          >
+            {formatLevel(session[name])}
+          </AppText>
+        ))}
+      </View>
+      <AppText variant="small" colour="secondaryText">
+        {details}
+      </AppText>
+    </View>
+  );
+}
+
+export function SessionTable({sessions}: {sessions: readonly ReportSession[]}) {
+  const {t} = useTranslation();
+  const styles = usePreviewStyles();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  return (
+    <View>
+      <View style={[CommonStyles.row, styles.tableRow]}>
+        <View style={CommonStyles.fill}>
+          <SectionLabel>{t('report.measurements')}</SectionLabel>
+        </View>
+        {LEVEL_COLUMNS.map(name => (
+          <AppText key={name} variant="smallBold" colour="secondaryText" style={styles.levelCell}>
+            {t(`report.preview.columns.${name}`)}
+          </AppText>
+        ))}
+      </View>
+      {sessions.slice(0, rowCount).map(session => (
+        <SessionTableRow key={session.id} session={session} />
+      ))}
+      {rowCount < sessions.length && (
+        <LinkButton
+          label={t('report.showMore', {remainingCount: sessions.length - rowCount})}
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
+      )}
+    </View>
+  );
+}

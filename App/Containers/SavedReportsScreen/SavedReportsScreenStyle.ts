@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+
+import {Spacing} from '../../Theme';
+
+export const savedReportsStyles = StyleSheet.create({
+  list: {flexGrow: 1, paddingHorizontal: Spacing.md},
+  actions: {flexDirection: 'row'},
+});

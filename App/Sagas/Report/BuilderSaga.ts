@@ -1,0 +1,67 @@
+import {call, put, select} from 'typed-redux-saga';
+
+import {SECONDS_PER_DAY} from '../../../core/report/localTime';
+import {formatIsoDate} from '../../Helpers/Formatting';
+import {listReports} from '../../Services/Storage/ReportRepository';
+import {listSessions, listSessionsByIds} from '../../Services/Storage/SessionQueries';
+import {removeDeletedSessions, setCandidates, setReportRange, updateReportDetails} from '../../Stores/Reports/Actions';
+import {selectReportDetails, selectReportRange, selectSelectedIds} from '../../Stores/Reports/Selectors';
+import {getActiveStorage} from '../SagaContext';
+
+const DEFAULT_RANGE_MS = 30 * SECONDS_PER_DAY * 1000;
+
+/** Returns the sessions that still exist, oldest first, and deselects the others. */
+export function* loadSelectedSessions(sessionIds: string[]) {
+  const {database} = yield* getActiveStorage();
+  const sessions = yield* call(listSessionsByIds, database, sessionIds);
+  const existingIds = new Set(sessions.map(session => session.id));
+  if (sessions.length < sessionIds.length)
+    yield* put(removeDeletedSessions(sessionIds.filter(id => !existingIds.has(id))));
+  return sessions;
+}
+
+function* failCandidates(error: unknown) {
+  console.warn('Cannot list the sessions for a report', error);
+  yield* put(setCandidates('failed'));
+}
+
+/** Proposes the dates of the selected sessions, and the names and addresses of the previous report. */
+export function* initialiseBuilder() {
+  try {
+    if (!Object.values(yield* select(selectReportDetails)).some(Boolean)) {
+      for (const {unitLabel, complainantName, contact, recipient, noiseSource} of yield* call(
+        listReports,
+        yield* getActiveStorage(),
+        1,
+      )) {
+        yield* put(updateReportDetails({unitLabel, complainantName, contact, recipient, noiseSource}));
+      }
+    }
+    const sessions = yield* loadSelectedSessions(yield* select(selectSelectedIds));
+    if (sessions.length === 0) {
+      yield* put(
+        setReportRange({fromDate: formatIsoDate(Date.now() - DEFAULT_RANGE_MS), toDate: formatIsoDate(Date.now())}),
+      );
+      return;
+    }
+    let [firstLocalMs, lastLocalMs] = [Infinity, -Infinity];
+    for (const {startedAt, endedAt, utcOffsetMinutes} of sessions) {
+      firstLocalMs = Math.min(firstLocalMs, startedAt + utcOffsetMinutes * 60_000);
+      lastLocalMs = Math.max(lastLocalMs, endedAt - 1 + utcOffsetMinutes * 60_000);
+    }
+    yield* put(setReportRange({fromDate: formatIsoDate(firstLocalMs, 0), toDate: formatIsoDate(lastLocalMs, 0)}));
+  } catch (error) {
+    yield* failCandidates(error);
+  }
+}
+
+export function* loadCandidates() {
+  const range = yield* select(selectReportRange);
+  if (!range) return;
+  try {
+    const {database} = yield* getActiveStorage();
+    yield* put(setCandidates(range.fromDate > range.toDate ? [] : yield* call(listSessions, database, range)));
+  } catch (error) {
+    yield* failCandidates(error);
+  }
+}

@@ -1,0 +1,123 @@
+import {findClipNumbers} from '../clipCandidates';
+import type {DiaryRow} from '../reportTypes';
+import {createColumn, DATE_PATTERN, NO_VALUE, TIME_PATTERN, type DocumentContext} from './documentContext';
+import {html} from './markup';
+import {FIGURES_HEIGHT, TITLE_HEIGHT} from './stylesheet';
+import {startTable} from './table';
+
+const PARTY_FIELDS = ['recipient', 'complainantName', 'unitLabel', 'contact', 'noiseSource'] as const;
+
+/** The worst events and the diary have the same columns. */
+export function startIncidentTable({layout, text, clips}: DocumentContext) {
+  const {t, formatInstant} = text;
+  const addRow = startTable(layout, [
+    createColumn(text, 'date', 112),
+    createColumn(text, 'time', 58),
+    createColumn(text, 'duration', 92),
+    createColumn(text, 'max', 52, true),
+    createColumn(text, 'type', 82),
+    createColumn(text, 'room', 90),
+    createColumn(text, 'effect'),
+    ...(clips.length > 0 ? [createColumn(text, 'clip', 48, true)] : []),
+  ]);
+  return function addIncident(incident: Omit<DiaryRow, 'note' | 'createdAt'>, note?: string) {
+    const {startedAt, endedAt, utcOffsetMinutes, maxDb, noiseType, room, effect} = incident;
+    const cells = [
+      formatInstant(startedAt, DATE_PATTERN, utcOffsetMinutes),
+      formatInstant(startedAt, maxDb === null ? 'HH:mm' : TIME_PATTERN, utcOffsetMinutes),
+      text.formatDuration((endedAt - startedAt) / 1000),
+      maxDb === null ? NO_VALUE : text.formatLevel(maxDb),
+      noiseType ? t(`noiseTypes.${noiseType}`) : NO_VALUE,
+      room ? t(`rooms.${room}`) : NO_VALUE,
+      effect ? t(`effects.${effect}`) : NO_VALUE,
+    ];
+    if (clips.length > 0) cells.push(findClipNumbers(clips, incident).join(', ') || NO_VALUE);
+    addRow(cells, {note});
+  };
+}
+
+function addTitle({layout, text: {t}, period, details}: DocumentContext) {
+  layout.addBlock({
+    markup: html`<header><h1>${t('report.document.title')}</h1>${period}</header>`,
+    height: TITLE_HEIGHT,
+  });
+  const addRow = startTable(layout, [{width: 112}, {}]);
+  for (const field of PARTY_FIELDS) if (details[field]) addRow([t(`report.document.parties.${field}`), details[field]]);
+}
+
+function addFindings({layout, text, analysis}: DocumentContext) {
+  const {t, formatLevel} = text;
+  const {nights, events, worstEvents, backgroundDb, totals, limitResults} = analysis;
+  const [worstEvent] = worstEvents;
+  const figures = {
+    nightCount: nights.length,
+    disturbedNightCount: nights.filter(night => night.isDisturbed).length,
+    eventCount: events.length,
+    loudestEventDb: worstEvent ? formatLevel(worstEvent.maxDb) : NO_VALUE,
+    backgroundDb: backgroundDb === null ? NO_VALUE : formatLevel(backgroundDb),
+  };
+  const boxes = Object.entries(figures).map(
+    ([name, value]) => html`<div><b>${value}</b>${t(`report.figures.${name}`)}</div>`,
+  );
+  layout.addBlock({markup: html`<div class="figures">${boxes}</div>`, height: FIGURES_HEIGHT});
+
+  const duration = text.formatDuration(totals.durationSec - totals.overlapSec);
+  const sentences = [t('report.document.findings.measured', {duration, level: formatLevel(totals.avgLeqDb)})];
+  if (worstEvent && backgroundDb !== null) {
+    const excessDb = Math.round(worstEvent.maxDb - backgroundDb);
+    sentences.push(t('report.document.findings.events', {count: events.length, excessDb}));
+  }
+  const exceededCount = limitResults.filter(result => result.status === 'exceeded').length;
+  if (exceededCount > 0) sentences.push(t('report.document.findings.limits', {count: exceededCount}));
+  layout.addParagraph(sentences.join(' '));
+}
+
+function addWorstEvents(context: DocumentContext) {
+  const {layout, text, analysis} = context;
+  layout.addHeading(text.t('report.worstEvents'));
+  if (analysis.worstEvents.length === 0)
+    layout.addParagraph(text.t('report.noEvents', {thresholdDb: analysis.thresholdDb}));
+  const addIncident = startIncidentTable(context);
+  for (const event of analysis.worstEvents) addIncident(event);
+}
+
+function addLimitResults({layout, text, analysis: {limitResults}}: DocumentContext) {
+  if (limitResults.length === 0) return;
+  const {t} = text;
+  layout.addHeading(t('report.document.limits'));
+  const addRow = startTable(layout, [
+    createColumn(text, 'metric'),
+    createColumn(text, 'period', 122),
+    createColumn(text, 'limit', 58, true),
+    createColumn(text, 'highest', 74, true),
+    createColumn(text, 'result', 190),
+  ]);
+  for (const [index, result] of limitResults.entries()) {
+    const {profileId, metricName, period, limitDb, highestDb, status} = result;
+    const isFirstOfProfile = limitResults[index - 1]?.profileId !== profileId;
+    addRow(
+      [
+        t(`limits.metrics.${metricName}`),
+        text.describeLimitPeriod(period),
+        limitDb,
+        highestDb === null ? NO_VALUE : text.formatLevel(highestDb),
+        text.describeLimitStatus(result),
+      ],
+      {className: status, groupTitle: isFirstOfProfile ? t(`limits.profiles.${profileId}.name`) : undefined},
+    );
+  }
+}
+
+/** What an officer needs comes first, so that only a long description can run onto the second page. */
+export function addSummary(context: DocumentContext) {
+  const {layout, text, details} = context;
+  addTitle(context);
+  addFindings(context);
+  addWorstEvents(context);
+  addLimitResults(context);
+  if (details.description) {
+    layout.addHeading(text.t('report.document.description'));
+    layout.addParagraph(details.description);
+  }
+  layout.endFirstPage();
+}

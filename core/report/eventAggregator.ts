@@ -1,0 +1,44 @@
+import {MIN_EVENT_GAP_SEC} from '../acoustics/events';
+import {joinEvents, type TimedEvent} from '../acoustics/eventTimeline';
+import {getLocalDayNumber} from './localTime';
+import type {ReportEvent, ReportSession} from './reportTypes';
+
+const WORST_EVENT_COUNT = 5;
+
+/** Joins events across sessions as they arrive, so that no step handles more than one session's events. */
+export function createEventAggregator(onEvent: (event: ReportEvent) => void) {
+  const utcOffsetBySessionId = new Map<string, number>();
+  const loudestEventByDay = new Map<number, ReportEvent>();
+  const events: ReportEvent[] = [];
+  const worstEvents: ReportEvent[] = [];
+  let pendingEvents: TimedEvent[] = [];
+  let excludedEventCount = 0;
+
+  function commitEvent(timedEvent: TimedEvent) {
+    const event = Object.assign(timedEvent, {utcOffsetMinutes: utcOffsetBySessionId.get(timedEvent.sessionId) ?? 0});
+    const dayNumber = getLocalDayNumber(event);
+    if (event.maxDb > (loudestEventByDay.get(dayNumber)?.maxDb ?? 0)) loudestEventByDay.set(dayNumber, event);
+    if (event.maxDb > (worstEvents[WORST_EVENT_COUNT - 1]?.maxDb ?? 0)) {
+      worstEvents.splice(worstEvents.filter(({maxDb}) => maxDb >= event.maxDb).length, 0, event);
+      worstEvents.splice(WORST_EVENT_COUNT);
+    }
+    events.push(event);
+    onEvent(event);
+  }
+
+  return {
+    addSession(session: ReportSession, sessionEvents: TimedEvent[]) {
+      utcOffsetBySessionId.set(session.id, session.utcOffsetMinutes);
+      excludedEventCount += sessionEvents.filter(event => event.isExcluded).length;
+      pendingEvents = joinEvents(pendingEvents.concat(sessionEvents));
+    },
+
+    /** Commits the events that no session from `nextStartedAt` on can extend. */
+    commitEvents(nextStartedAt: number) {
+      const openIndex = pendingEvents.findIndex(event => nextStartedAt - event.endedAt < MIN_EVENT_GAP_SEC * 1000);
+      pendingEvents.splice(0, openIndex < 0 ? pendingEvents.length : openIndex).forEach(commitEvent);
+    },
+
+    getSummary: () => ({events, worstEvents, excludedEventCount, dailyLoudestEvents: [...loudestEventByDay.values()]}),
+  };
+}
