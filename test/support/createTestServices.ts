@@ -53,8 +53,8 @@ function createProcessServices(deviceState: ReturnType<typeof createDeviceState>
     networkStatus: createTestNetworkStatus(),
     deviceInfo: {getModel: () => 'Test phone', getCountryCode: () => 'KR', getAppVersion: () => '1.0.0'},
     // Host elements that carry their props, so that `fireEvent` reaches the callbacks.
-    MapView: props => createElement('View', {testID: 'map-view', ...props}),
-    DatePicker: props => createElement('View', {testID: 'date-picker', ...props}),
+    MapView: (props: object) => createElement('View', {testID: 'map-view', ...props}),
+    DatePicker: (props: object) => createElement('View', {testID: 'date-picker', ...props}),
     ...(overrides as object),
 
     faults,

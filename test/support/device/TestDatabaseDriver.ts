@@ -6,11 +6,12 @@ import type {FaultInjector} from './FaultInjector';
 
 const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE|CREATE|DROP|ALTER|COMMIT)\b|^\s*(REPLACE|PRAGMA user_version =)/i;
 
-let sqlitePromise;
+let sqlitePromise: Promise<unknown> | undefined;
 
 /** Jest's environment provides the loader; benchmarks import the module directly. */
 const loadSqlite = () =>
-  globalThis.loadSqlite?.() ?? (sqlitePromise ??= import('@evolu/sqlite-wasm').then(module => module.default()));
+  Reflect.get(globalThis, 'loadSqlite')?.() ??
+  (sqlitePromise ??= import('@evolu/sqlite-wasm').then(module => module.default()));
 
 const getPath = ({directory, name}: DatabaseLocation) => `${directory}/${name}`;
 
