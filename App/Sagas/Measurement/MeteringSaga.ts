@@ -97,7 +97,7 @@ export function* meterCapture(run: MeasurementRun, events: Channel<CaptureEvent>
   // Stop joins the chunks' queue, so that every chunk before it is metered.
   const stopTask = yield* fork(function* forwardStop() {
     yield* take(stopMeasurement);
-    events.put('stop');
+    yield* put(events, 'stop');
   });
   yield* put(setRecordingStatus(run.audioMode === 'off' ? 'off' : 'recording'));
   yield* put(setMeasurementStatus('measuring'));
