@@ -30,11 +30,18 @@ export function PagedListView<Item>({
   const palette = usePalette();
   const {items, nextCursor, pageCount, loadMode, failure} = list;
   const retryLoad = () => failure && onLoad(failure.mode);
+  const loadNextPage = () => nextCursor && !loadMode && !failure && onLoad('next');
 
   const retryOnReconnection = useEffectEvent(retryLoad);
   useEffect(() => {
     if (isOnline) retryOnReconnection();
   }, [isOnline]);
+
+  // A list whose loaded items have all been removed reports no end.
+  const loadAfterRemoval = useEffectEvent(loadNextPage);
+  useEffect(() => {
+    if (items.length === 0) loadAfterRemoval();
+  }, [items.length]);
 
   const failureBanner = failure && items.length > 0 && (
     <Banner
@@ -79,7 +86,7 @@ export function PagedListView<Item>({
         />
       }
       onEndReachedThreshold={1}
-      onEndReached={() => nextCursor && !loadMode && !failure && onLoad('next')}
+      onEndReached={loadNextPage}
       {...listProps}
     />
   );

@@ -4,7 +4,7 @@ import {actionChannel, call, delay, put, select, take, takeLatest} from 'typed-r
 import {getCommentDraftKey, getPostDraftKey} from '../Models/Draft';
 import {loadDrafts, saveDrafts} from '../Services/Storage/DraftRepository';
 import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
-import {discardDraft, replaceDrafts, updateDraft} from '../Stores/Drafts/Actions';
+import {discardDraft, restoreDrafts, retainDraft, updateDraft} from '../Stores/Drafts/Actions';
 import {selectDrafts} from '../Stores/Drafts/Selectors';
 import {setAccountScope} from '../Stores/Runtime/Actions';
 import {getActiveStorage, getDependencies} from './SagaContext';
@@ -26,8 +26,7 @@ function* persistDrafts() {
   const changeChannel = yield* actionChannel([updateDraft, discardDraft], buffers.sliding(1));
   try {
     const storage = yield* getActiveStorage();
-    const storedDrafts = yield* call(loadDrafts, storage);
-    yield* put(replaceDrafts({...storedDrafts, ...(yield* select(selectDrafts))}));
+    yield* put(restoreDrafts(yield* call(loadDrafts, storage)));
     for (;;) {
       yield* take(changeChannel);
       const drafts = yield* select(selectDrafts);
@@ -43,9 +42,7 @@ function* persistDrafts() {
 
 /** Only the draft on screen crosses a change of account: that of a sign-in prompt or of an expired sign-in. */
 function* switchDraftScope({payload: accountScope}: ReturnType<typeof setAccountScope>) {
-  const visibleKey = yield* getVisibleDraftKey();
-  const drafts = Object.entries(yield* select(selectDrafts));
-  yield* put(replaceDrafts(Object.fromEntries(drafts.filter(([draftKey]) => draftKey === visibleKey))));
+  yield* put(retainDraft(yield* getVisibleDraftKey()));
   if (accountScope !== GUEST_SCOPE) yield* persistDrafts();
 }
 

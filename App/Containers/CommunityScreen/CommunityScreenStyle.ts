@@ -3,21 +3,19 @@ import {StyleSheet} from 'react-native';
 import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
 
 export const useCommunityStyles = createThemedStyles(palette => ({
-  searchField: {
-    ...CommonStyles.row,
-    paddingLeft: Spacing.sm,
+  searchInput: {
+    minHeight: Sizes.controlHeight,
+    paddingHorizontal: Sizes.touchTarget,
     borderWidth: 1,
     borderColor: palette.inputBorder,
     borderRadius: Sizes.controlRadius,
-  },
-  searchInput: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: Sizes.controlHeight,
     fontFamily: Typography.body.fontFamily,
     fontSize: Typography.body.fontSize,
     color: palette.text,
   },
+  searchField: {justifyContent: 'center'},
+  searchIcon: {...CommonStyles.touchTarget, position: 'absolute', left: 0, pointerEvents: 'none'},
+  clearButton: {position: 'absolute', right: 0},
   categoryStrip: {marginHorizontal: -Spacing.md},
   categoryStripContent: {paddingHorizontal: Spacing.md},
   postRow: {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, TextInput, View} from 'react-native';
+import {ScrollView, TextInput, useWindowDimensions, View} from 'react-native';
 
 import {usePalette} from '../../Theme';
 import {useCommunityStyles} from './CommunityScreenStyle';
@@ -8,6 +8,9 @@ import type {FeedFilter} from '../../Stores/Feed/InitialState';
 import {ChoiceChips} from '../../Components/ChoiceChips';
 import {Icon} from '../../Components/Icon';
 import {IconButton} from '../../Components/IconButton';
+
+/** On a narrower screen the chips wrap, since a strip would show nothing of the last one. */
+const MIN_STRIP_WIDTH = 350;
 
 interface FeedFilterBarProps {
   filter: FeedFilter;
@@ -18,11 +21,19 @@ export function FeedFilterBar({filter, onChange}: FeedFilterBarProps) {
   const {t} = useTranslation();
   const styles = useCommunityStyles();
   const palette = usePalette();
+  const windowWidth = useWindowDimensions().width;
   const categoryOptions = POST_CATEGORIES.map(value => ({value, label: t(`community.categories.${value}`)}));
+  const categoryChips = (
+    <ChoiceChips
+      label={t('feed.categoryFilter')}
+      options={[{value: undefined, label: t('feed.allCategories')}, ...categoryOptions]}
+      selectedValue={filter.category}
+      onSelect={category => onChange({category})}
+    />
+  );
   return (
     <>
       <View style={styles.searchField}>
-        <Icon name="magnify" colour="secondaryText" />
         <TextInput
           aria-label={t('feed.search')}
           placeholder={t('feed.search')}
@@ -34,24 +45,28 @@ export function FeedFilterBar({filter, onChange}: FeedFilterBarProps) {
           onChangeText={query => onChange({query})}
           style={styles.searchInput}
         />
+        <View style={styles.searchIcon}>
+          <Icon name="magnify" colour="secondaryText" />
+        </View>
         {filter.query !== '' && (
-          <IconButton icon="close" label={t('feed.clearSearch')} onPress={() => onChange({query: ''})} />
+          <View style={styles.clearButton}>
+            <IconButton icon="close" label={t('feed.clearSearch')} onPress={() => onChange({query: ''})} />
+          </View>
         )}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.categoryStrip}
-        contentContainerStyle={styles.categoryStripContent}
-      >
-        <ChoiceChips
-          label={t('feed.categoryFilter')}
-          options={[{value: undefined, label: t('feed.allCategories')}, ...categoryOptions]}
-          selectedValue={filter.category}
-          onSelect={category => onChange({category})}
-        />
-      </ScrollView>
+      {windowWidth < MIN_STRIP_WIDTH ? (
+        categoryChips
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.categoryStrip}
+          contentContainerStyle={styles.categoryStripContent}
+        >
+          {categoryChips}
+        </ScrollView>
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import {AppText} from '../../Components/AppText';
 import {AuthorLine} from '../../Components/AuthorLine';
 import {Banner} from '../../Components/Banner';
 import {Icon} from '../../Components/Icon';
+import {LinkButton} from '../../Components/LinkButton';
 import {SectionLabel} from '../../Components/SectionLabel';
 import {Tag} from '../../Components/Tag';
 
@@ -17,9 +18,10 @@ interface PostContentProps {
   post: Post;
   isOwn: boolean;
   onReact(type: ReactionType, isActive: boolean): void;
+  onReport(): void;
 }
 
-function ReactionButton({post, type, onReact}: Omit<PostContentProps, 'isOwn'> & {type: ReactionType}) {
+function ReactionButton({post, type, onReact}: Pick<PostContentProps, 'post' | 'onReact'> & {type: ReactionType}) {
   const {t} = useTranslation();
   const styles = usePostDetailStyles();
   const isActive = post.ownReactions.includes(type);
@@ -51,7 +53,7 @@ function ReactionButton({post, type, onReact}: Omit<PostContentProps, 'isOwn'> &
   );
 }
 
-export function PostContent({post, isOwn, onReact}: PostContentProps) {
+export function PostContent({post, isOwn, onReact, onReport}: PostContentProps) {
   const {t} = useTranslation();
   const styles = usePostDetailStyles();
   return (
@@ -69,13 +71,18 @@ export function PostContent({post, isOwn, onReact}: PostContentProps) {
         </AppText>
         <AuthorLine content={post} isOwn={isOwn} />
       </View>
-      <AppText selectable>{post.body}</AppText>
+      <AppText selectable style={styles.postBody}>
+        {post.body}
+      </AppText>
       <View style={CommonStyles.wrappingRow}>
         {REACTION_TYPES.map(type => (
           <ReactionButton key={type} post={post} type={type} onReact={onReact} />
         ))}
       </View>
-      {post.commentCount > 0 && <SectionLabel>{t('community.commentCount', {count: post.commentCount})}</SectionLabel>}
+      <View style={styles.postFooter}>
+        <SectionLabel>{t('community.commentCount', {count: post.commentCount})}</SectionLabel>
+        {!isOwn && !post.isReported && <LinkButton label={t('postDetail.report')} onPress={onReport} />}
+      </View>
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {useContentMenu} from './ContentMenu';
 import type {PostComment} from '../../../core/contracts/community';
 import {EMPTY_PAGED_LIST} from '../../Models/PagedList';
 import type {StackScreenProps} from '../../Navigators/Routes';
-import {openPost, requestCommentPage, requestReaction} from '../../Stores/PostDetail/Actions';
+import {openPost, requestCommentPage, requestContentDialog, requestReaction} from '../../Stores/PostDetail/Actions';
 import {
   selectComments,
   selectIsPostMissing,
@@ -96,6 +96,7 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
                 post={post}
                 isOwn={isOwn}
                 onReact={(type, isActive) => dispatch(requestReaction({postId, type, isActive}))}
+                onReport={() => dispatch(requestContentDialog({kind: 'report', target: post}))}
               />
             )
           }

@@ -3,7 +3,9 @@ import {PixelRatio, StyleSheet} from 'react-native';
 import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
 
 export const usePostDetailStyles = createThemedStyles(palette => ({
-  post: {gap: Spacing.md, paddingBottom: Spacing.sm},
+  post: {gap: Spacing.sm},
+  postBody: {marginVertical: Spacing.sm},
+  postFooter: {...CommonStyles.row, justifyContent: 'space-between', minHeight: Sizes.touchTarget},
   reaction: {
     ...CommonStyles.touchTarget,
     flexGrow: 1,

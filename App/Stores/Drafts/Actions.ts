@@ -7,7 +7,9 @@ export const updateDraft = createAction('drafts/updateDraft', (draftKey: string,
   payload: {draftKey, draft: {...draft, idempotencyKey: nanoid()}},
 }));
 export const discardDraft = createAction<string>('drafts/discardDraft');
-export const replaceDrafts = createAction<DraftsByKey>('drafts/replaceDrafts');
+/** Forgets every draft but the one with this key, without changing the stored ones. */
+export const retainDraft = createAction<string | null>('drafts/retainDraft');
+export const restoreDrafts = createAction<DraftsByKey>('drafts/restoreDrafts');
 /** The payload is the ID of the edited post, or undefined for a new one. */
 export const submitPostDraft = createAction<string | undefined>('drafts/submitPostDraft');
 export const submitCommentDraft = createAction<string>('drafts/submitCommentDraft');

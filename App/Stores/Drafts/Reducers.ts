@@ -1,6 +1,6 @@
 import {createReducer} from '@reduxjs/toolkit';
 
-import {discardDraft, replaceDrafts, setSendStatus, updateDraft} from './Actions';
+import {discardDraft, restoreDrafts, retainDraft, setSendStatus, updateDraft} from './Actions';
 import {initialDraftsState} from './InitialState';
 
 export const draftsReducer = createReducer(initialDraftsState, builder =>
@@ -13,7 +13,13 @@ export const draftsReducer = createReducer(initialDraftsState, builder =>
       state.draftsByKey = otherDrafts;
       state.sendStatusByKey[draftKey] = undefined;
     })
-    .addCase(replaceDrafts, (_state, {payload}) => ({...initialDraftsState, draftsByKey: payload}))
+    .addCase(retainDraft, ({draftsByKey}, {payload: draftKey}) => ({
+      ...initialDraftsState,
+      draftsByKey: draftKey && draftKey in draftsByKey ? {[draftKey]: draftsByKey[draftKey]} : {},
+    }))
+    .addCase(restoreDrafts, (state, {payload: storedDrafts}) => {
+      state.draftsByKey = {...storedDrafts, ...state.draftsByKey};
+    })
     .addCase(setSendStatus, (state, {payload: {draftKey, ...sendStatus}}) => {
       state.sendStatusByKey[draftKey] = sendStatus;
     }),

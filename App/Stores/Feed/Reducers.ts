@@ -1,10 +1,11 @@
 import {createReducer, isAnyOf} from '@reduxjs/toolkit';
 
 import {applyPageEvent, EMPTY_PAGED_LIST} from '../../Models/PagedList';
+import {GUEST_SCOPE} from '../../Services/Storage/ScopeStorage';
 import {receivePost, removeAuthor, removePost} from '../PostDetail/Actions';
 import {setAccountScope} from '../Runtime/Actions';
 import {applyFeedEvent, invalidateFeed, setFeedFilter} from './Actions';
-import {initialFeedState} from './InitialState';
+import {EMPTY_FEED_FILTER, initialFeedState} from './InitialState';
 
 export const feedReducer = createReducer(initialFeedState, builder =>
   builder
@@ -20,6 +21,9 @@ export const feedReducer = createReducer(initialFeedState, builder =>
     })
     .addCase(removeAuthor, ({posts}, {payload: authorHash}) => {
       posts.items = posts.items.filter(post => post.authorHash !== authorHash);
+    })
+    .addCase(setAccountScope, (state, {payload: accountScope}) => {
+      if (accountScope === GUEST_SCOPE) state.filter = EMPTY_FEED_FILTER;
     })
     .addMatcher(isAnyOf(invalidateFeed, setAccountScope), state => {
       state.posts = EMPTY_PAGED_LIST;
