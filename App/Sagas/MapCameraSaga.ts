@@ -40,12 +40,13 @@ function* moveToUser() {
   }
 }
 
+export function* moveToCell(cellId: string) {
+  yield* put(setCamera({...getCellCentre(cellId), zoom: CELL_ZOOM}));
+  yield* put(setSelectedCell(cellId));
+}
+
 /** On first opening: the user's position, else the last viewed area, else the country's default. */
-export function* initialiseCamera(cellId: string | undefined) {
-  if (cellId) {
-    yield* put(setCamera({...getCellCentre(cellId), zoom: CELL_ZOOM}));
-    yield* put(setSelectedCell(cellId));
-  }
+export function* initialiseCamera() {
   if (yield* select(selectCamera)) return;
   const {deviceInfo} = yield* getDependencies();
   const lastView = yield* select(selectLastView);

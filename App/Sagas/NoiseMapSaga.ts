@@ -19,12 +19,13 @@ import {
   setCellsStatus,
   setSelectedCell,
   setViewSize,
+  showCell,
 } from '../Stores/NoiseMap/Actions';
 import {selectSelectedCellId, selectViewport} from '../Stores/NoiseMap/Selectors';
 import {setForeground, setNetworkStatus} from '../Stores/Runtime/Actions';
 import {selectIsOnline} from '../Stores/Runtime/Selectors';
 import {compareAreas} from './AreaComparisonSaga';
-import {initialiseCamera, requestUserPosition} from './MapCameraSaga';
+import {initialiseCamera, moveToCell, requestUserPosition} from './MapCameraSaga';
 import {readMapData} from './MapRequests';
 import {reportFailure} from './SagaContext';
 
@@ -85,10 +86,11 @@ function* openLink(url: string) {
 }
 
 export function* watchMapRequests() {
-  yield* takeLatest(openMap, function* runMap({payload: cellId}) {
-    yield* fork(initialiseCamera, cellId);
+  yield* takeLatest(openMap, function* runMap() {
+    yield* fork(initialiseCamera);
     yield* race([call(watchOpenMap), take(closeMap)]);
   });
+  yield* takeLatest(showCell, ({payload: cellId}) => moveToCell(cellId));
   yield* takeLatest(invalidateMapCache, showOwnChange);
   yield* takeLeading(locateUser, requestUserPosition);
   yield* takeLatest(loadComparison, compareAreas);

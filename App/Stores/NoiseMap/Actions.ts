@@ -5,8 +5,8 @@ import {constrainCamera, type Camera, type ViewSize} from '../../../core/geo/vie
 import type {AreaName} from '../MapCache/InitialState';
 import type {CellDetailState, CellsStatus, ComparisonState} from './InitialState';
 
-/** The payload is a cell to show. Cells are fetched only between openMap and closeMap. */
-export const openMap = createAction<string | undefined>('noiseMap/openMap');
+/** Cells are fetched only between openMap and closeMap. */
+export const openMap = createAction('noiseMap/openMap');
 export const closeMap = createAction('noiseMap/closeMap');
 export const refreshMap = createAction('noiseMap/refreshMap');
 export const setCamera = createAction('noiseMap/setCamera', (camera: Camera) => ({payload: constrainCamera(camera)}));
@@ -18,6 +18,8 @@ export const locateUser = createAction('noiseMap/locateUser');
 export const setLocating = createAction<boolean>('noiseMap/setLocating');
 export const setUserPosition = createAction<Coordinates>('noiseMap/setUserPosition');
 
+/** Moves the camera to the cell and selects it. */
+export const showCell = createAction<string>('noiseMap/showCell');
 export const setSelectedCell = createAction<string | null>('noiseMap/setSelectedCell');
 export const setCellDetail = createAction<CellDetailState>('noiseMap/setCellDetail');
 

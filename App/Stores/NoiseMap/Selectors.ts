@@ -1,7 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import type {RootState} from '..';
-import {computeCellId} from '../../../core/geo/cell';
 import {clusterCells} from '../../../core/geo/clustering';
 import {computeShadedAreas} from '../../../core/geo/shading';
 import {getViewportBounds} from '../../../core/geo/viewport';
@@ -33,11 +32,14 @@ export const selectShadedAreas = createSelector([selectVisibleSnapshot, selectVi
   snapshot && viewport ? computeShadedAreas(snapshot, getViewportBounds(viewport)) : [],
 );
 
-/** The selected cell as the latest snapshot has it, for when its details cannot be fetched. */
-export const selectCachedSelectedCell = createSelector(
-  [selectVisibleSnapshot, selectSelectedCellId],
-  (snapshot, cellId) =>
-    snapshot?.cells.find(
-      cell => cell.cellCount === 1 && computeCellId({lat: cell.centreLat, lon: cell.centreLon}) === cellId,
-    ),
+/** The values of the cell's marker, which follow the period filter and work offline; else the overall values. */
+export const selectSelectedCell = createSelector(
+  [selectVisibleSnapshot, selectSelectedCellId, selectCellDetail],
+  (snapshot, cellId, detail) => {
+    if (cellId === null || detail.status === 'empty') return null;
+    const overallCell = detail.status === 'ready' ? {...detail.cell, period: 'all' as const} : null;
+    if (!snapshot || (overallCell && snapshot.period === 'all')) return overallCell;
+    const cell = snapshot.cells.find(candidate => candidate.cellId === cellId);
+    return cell ? {...cell, period: snapshot.period} : overallCell;
+  },
 );
