@@ -1,52 +1,32 @@
 import {View} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing, usePalette} from '../Theme';
-import {MapSizes} from '../Theme/MapTheme';
-import {classifyBand} from '../../core/acoustics/bands';
+import {CommonStyles, createThemedStyles, usePalette} from '../Theme';
+import {describeMarker, MarkerSizes} from '../Theme/MarkerDesign';
 import type {MarkerAppearance} from '../Services/MapViewProps';
 import {AppText} from './AppText';
 
-/** A cell is square and a cluster round. scripts/drawMapMarkers.ts draws the same icons for Android. */
 export function MarkerIcon({appearance}: {appearance: MarkerAppearance}) {
   const styles = useStyles();
-  const palette = usePalette();
-  if (appearance.kind === 'user') {
-    return (
-      <View style={CommonStyles.touchTarget}>
-        <View style={[styles.halo, styles.pin]} />
-        <View style={[styles.body, styles.pin, styles.userDot]} />
-      </View>
-    );
-  }
-  const fill =
-    appearance.kind === 'pin'
-      ? styles.pin
-      : {backgroundColor: appearance.isStale ? palette.secondaryText : palette.bands[classifyBand(appearance.levelDb)]};
+  const {size, radius, hasHalo, colour, text} = describeMarker(appearance, usePalette());
   return (
     <View style={CommonStyles.touchTarget}>
-      {appearance.kind === 'cluster' && <View style={[styles.halo, fill]} />}
-      <View style={[styles.body, appearance.kind === 'cell' && styles.cell, fill]}>
+      {hasHalo && <View style={[styles.halo, {backgroundColor: colour}]} />}
+      <View style={[styles.body, {width: size, height: size, borderRadius: radius, backgroundColor: colour}]}>
         <AppText variant="smallBold" colour="onFill" allowFontScaling={false}>
-          {appearance.kind === 'pin' ? appearance.areaName : appearance.levelDb}
+          {text}
         </AppText>
       </View>
     </View>
   );
 }
 
-const HALO_SIZE = MapSizes.marker + Spacing.sm;
-
 const useStyles = createThemedStyles(palette => ({
-  halo: {position: 'absolute', width: HALO_SIZE, height: HALO_SIZE, borderRadius: HALO_SIZE / 2, opacity: 0.3},
-  body: {
-    ...CommonStyles.centred,
-    width: MapSizes.marker,
-    height: MapSizes.marker,
-    borderWidth: MapSizes.markerBorder,
-    borderColor: palette.onFill,
-    borderRadius: MapSizes.marker / 2,
+  halo: {
+    position: 'absolute',
+    width: MarkerSizes.halo,
+    height: MarkerSizes.halo,
+    borderRadius: MarkerSizes.halo / 2,
+    opacity: MarkerSizes.haloOpacity,
   },
-  cell: {borderRadius: Sizes.controlRadius},
-  pin: {backgroundColor: palette.link},
-  userDot: {width: MapSizes.userDot, height: MapSizes.userDot},
+  body: {...CommonStyles.centred, borderWidth: MarkerSizes.border, borderColor: palette.onFill},
 }));

@@ -3,14 +3,13 @@ import type {Camera, Viewport} from '../../core/geo/viewport';
 
 /** `levelDb` is a whole number. */
 export type MarkerAppearance =
-  | {kind: 'cell' | 'cluster'; levelDb: number; isStale: boolean}
-  | {kind: 'pin'; areaName: string}
-  | {kind: 'user'};
+  {kind: 'cell' | 'cluster'; levelDb: number; isStale: boolean} | {kind: 'pin'; areaName: string} | {kind: 'user'};
 
 export interface MapMarker extends Coordinates {
   id: string;
   accessibilityLabel: string;
   appearance: MarkerAppearance;
+  zIndex: number;
 }
 
 export interface MapShape {
@@ -27,7 +26,6 @@ export interface MapViewProps {
   accessibilityLabel: string;
   /** The view moves when this differs from the camera that it last reported. */
   viewport: Viewport;
-  /** In drawing order. */
   markers: MapMarker[];
   shapes: MapShape[];
   onLoad(basemap: Basemap): void;

@@ -1,7 +1,7 @@
 import {DarkPalette} from './Palette';
 import {usePalette} from './ThemeHooks';
 
-export const MapSizes = {marker: 32, markerBorder: 2, userDot: 18, shapeStroke: 2, gridSpacing: 64} as const;
+export const MapSizes = {shapeStroke: 2, gridSpacing: 64} as const;
 
 // Shading is translucent, so it uses brighter hues than the band colours, which are made for text.
 const LIGHT_MAP_THEME = {
@@ -22,6 +22,6 @@ const DARK_MAP_THEME: MapTheme = {
   shadow: '0 1px 4px #00000099',
 };
 
-export type MapTheme = typeof LIGHT_MAP_THEME;
+type MapTheme = typeof LIGHT_MAP_THEME;
 
 export const useMapTheme = (): MapTheme => (usePalette() === DarkPalette ? DARK_MAP_THEME : LIGHT_MAP_THEME);

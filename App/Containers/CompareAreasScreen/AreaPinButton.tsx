@@ -21,7 +21,11 @@ export function AreaPinButton({areaName, cellId, onPress}: AreaPinButtonProps) {
     <Pressable
       role="button"
       onPress={onPress}
-      style={({pressed}) => [styles.pinButton, cellId === null && styles.emptyPinButton, pressed && CommonStyles.pressed]}
+      style={({pressed}) => [
+        styles.pinButton,
+        cellId === null && styles.emptyPinButton,
+        pressed && CommonStyles.pressed,
+      ]}
     >
       <MarkerIcon appearance={{kind: 'pin', areaName}} />
       <AppText variant="caption" colour="secondaryText" style={CommonStyles.centredText}>

@@ -67,9 +67,15 @@ export function CompareAreasScreen({navigation}: StackScreenProps<'CompareAreas'
       {pinnedCellIds.A && pinnedCellIds.B ? (
         <ComparisonResult />
       ) : (
-        <StatusView icon="home-search-outline" title={t('compareAreas.emptyTitle')} message={t('compareAreas.introduction')} />
+        <StatusView
+          icon="home-search-outline"
+          title={t('compareAreas.emptyTitle')}
+          message={t('compareAreas.introduction')}
+        />
       )}
-      {(pinnedCellIds.A ?? pinnedCellIds.B) !== null && <LinkButton label={t('compareAreas.clear')} onPress={removePins} />}
+      {(pinnedCellIds.A ?? pinnedCellIds.B) !== null && (
+        <LinkButton label={t('compareAreas.clear')} onPress={removePins} />
+      )}
     </ScreenLayout>
   );
 }

@@ -20,7 +20,10 @@ function describeDifference({A, B}: PeriodComparison): string {
   if (!A || !B) return i18n.t('compareAreas.notComparable');
   const differenceDb = roundLevel(Math.abs(A.avgDb - B.avgDb));
   if (differenceDb < MIN_AUDIBLE_DIFFERENCE_DB) return i18n.t('compareAreas.similar');
-  return i18n.t('compareAreas.quieter', {areaName: A.avgDb < B.avgDb ? 'A' : 'B', difference: formatLevel(differenceDb)});
+  return i18n.t('compareAreas.quieter', {
+    areaName: A.avgDb < B.avgDb ? 'A' : 'B',
+    difference: formatLevel(differenceDb),
+  });
 }
 
 function AreaColumn({areaName, level}: {areaName: AreaName; level: AreaLevel | null}) {

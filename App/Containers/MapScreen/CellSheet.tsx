@@ -51,7 +51,9 @@ export function CellSheet({cellId, viewport, onPin}: CellSheetProps) {
         {cell && <LevelBadge levelDb={cell.avgDb} />}
         <View style={CommonStyles.fill}>
           <AppText role="heading" variant="heading">
-            {cell ? t(`bands.${classifyBand(cell.avgDb)}`) : t(detail.status === 'empty' ? 'map.noReadings' : 'map.sheet.label')}
+            {cell
+              ? t(`bands.${classifyBand(cell.avgDb)}`)
+              : t(detail.status === 'empty' ? 'map.noReadings' : 'map.sheet.label')}
           </AppText>
           {cell && (
             <AppText variant="small" colour="secondaryText">

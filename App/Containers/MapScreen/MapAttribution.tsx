@@ -13,7 +13,11 @@ const LINK_URLS = {
   openStreetMap: 'https://www.openstreetmap.org/copyright',
   feedback: 'https://apps.mapbox.com/feedback/',
 };
-const LINK_NAMES = {mapbox: ['mapbox', 'openStreetMap', 'feedback'], openStreetMap: ['openStreetMap'], none: []} as const;
+const LINK_NAMES = {
+  mapbox: ['mapbox', 'openStreetMap', 'feedback'],
+  openStreetMap: ['openStreetMap'],
+  none: [],
+} as const;
 
 const {width: LOGO_WIDTH = 1, height: LOGO_HEIGHT = 1} = mapboxLogo;
 const LOGO_BODY = mapboxLogo.body.replace(/fill="[^"]*"/, 'fill="currentColor"');
@@ -29,7 +33,12 @@ export function MapAttribution({basemap, onOpenLink}: {basemap: Basemap | null; 
     <View style={styles.attribution}>
       {basemap === 'mapbox' && (
         <View accessible role="img" aria-label={t('map.attribution.mapboxLogo')} style={styles.logo}>
-          <SvgXml xml={LOGO_XML} color={palette.text} width={(Sizes.smallIcon * LOGO_WIDTH) / LOGO_HEIGHT} height={Sizes.smallIcon} />
+          <SvgXml
+            xml={LOGO_XML}
+            color={palette.text}
+            width={(Sizes.smallIcon * LOGO_WIDTH) / LOGO_HEIGHT}
+            height={Sizes.smallIcon}
+          />
         </View>
       )}
       {basemap === 'none' && (

@@ -29,8 +29,18 @@ export function MapControls({zoom, isLocating, onZoomChange, onLocate, onCompare
         </View>
       )}
       <View style={groupStyle}>
-        <IconButton icon="plus" label={t('map.zoomIn')} isDisabled={zoom >= MAX_ZOOM} onPress={() => onZoomChange(zoom + 1)} />
-        <IconButton icon="minus" label={t('map.zoomOut')} isDisabled={zoom <= MIN_ZOOM} onPress={() => onZoomChange(zoom - 1)} />
+        <IconButton
+          icon="plus"
+          label={t('map.zoomIn')}
+          isDisabled={zoom >= MAX_ZOOM}
+          onPress={() => onZoomChange(zoom + 1)}
+        />
+        <IconButton
+          icon="minus"
+          label={t('map.zoomOut')}
+          isDisabled={zoom <= MIN_ZOOM}
+          onPress={() => onZoomChange(zoom - 1)}
+        />
       </View>
       <View style={groupStyle}>
         {isLocating ? (

@@ -15,7 +15,13 @@ import {setPeriod, setPinnedCell} from '../../Stores/MapCache/Actions';
 import type {AreaName} from '../../Stores/MapCache/InitialState';
 import {selectPeriod} from '../../Stores/MapCache/Selectors';
 import * as MapActions from '../../Stores/NoiseMap/Actions';
-import {selectCellsStatus, selectIsLocating, selectPickingAreaName, selectSelectedCellId, selectViewport} from '../../Stores/NoiseMap/Selectors';
+import {
+  selectCellsStatus,
+  selectIsLocating,
+  selectPickingAreaName,
+  selectSelectedCellId,
+  selectViewport,
+} from '../../Stores/NoiseMap/Selectors';
 import {showToast} from '../../Stores/Runtime/Actions';
 import {ChoiceChips} from '../../Components/ChoiceChips';
 import {ScreenLayout} from '../../Components/ScreenLayout';
@@ -73,7 +79,9 @@ export function MapScreen({navigation, route}: TabScreenProps<'Map'>) {
         {viewport && pickingAreaName && <AreaPickerTarget areaName={pickingAreaName} viewport={viewport} />}
         {viewport && (
           <View style={styles.overlay}>
-            {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={palette.link} style={styles.spinner} />}
+            {isLoading && (
+              <ActivityIndicator aria-label={t('common.loading')} color={palette.link} style={styles.spinner} />
+            )}
             <View style={styles.filters}>
               <ChoiceChips
                 label={t('map.periodFilter')}

@@ -27,7 +27,10 @@ export function PeriodLevels({periods}: Pick<MapCellDetail, 'periods'>) {
                 {t('map.noReadings')}
               </AppText>
             ) : (
-              <AppText variant="smallBold" style={[CommonStyles.centredText, {color: palette.bands[classifyBand(levelDb)]}]}>
+              <AppText
+                variant="smallBold"
+                style={[CommonStyles.centredText, {color: palette.bands[classifyBand(levelDb)]}]}
+              >
                 {formatLevelWithUnit(levelDb)}
               </AppText>
             )}

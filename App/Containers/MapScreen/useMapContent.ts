@@ -13,7 +13,14 @@ import {i18n} from '../../Localization';
 import type {MapMarker, MapShape} from '../../Services/MapViewProps';
 import {AREA_NAMES} from '../../Stores/MapCache/InitialState';
 import {selectPinnedCellIds} from '../../Stores/MapCache/Selectors';
-import {selectClusters, selectSelectedCellId, selectShadedAreas, selectUserPosition} from '../../Stores/NoiseMap/Selectors';
+import {
+  selectClusters,
+  selectSelectedCellId,
+  selectShadedAreas,
+  selectUserPosition,
+} from '../../Stores/NoiseMap/Selectors';
+
+const Z_INDICES = {user: 1, level: 2, pin: 3};
 
 const getCorners = ({west, south, east, north}: BoundingBox) => [
   {lat: south, lon: west},
@@ -33,6 +40,7 @@ function createLevelMarker({id, lat, lon, avgDb, cellCount}: Cluster, isStale: b
     accessibilityLabel: isStale ? i18n.t('map.markers.stale', {label}) : label,
     // Rounding down keeps the number within its colour's band.
     appearance: {kind, levelDb: Math.floor(avgDb), isStale},
+    zIndex: Z_INDICES.level,
   };
 }
 
@@ -59,7 +67,7 @@ export function useMapContent(isStale: boolean): {markers: MapMarker[]; shapes: 
       const centre = getCellCentre(cellId);
       const accessibilityLabel = i18n.t('compareAreas.area', {areaName});
       const vertices = getCircleVertices(centre, AREA_RADIUS_M);
-      markers.push({id, ...centre, accessibilityLabel, appearance: {kind: 'pin', areaName}});
+      markers.push({id, ...centre, accessibilityLabel, appearance: {kind: 'pin', areaName}, zIndex: Z_INDICES.pin});
       shapes.push({id, vertices, fillColour: theme.areaFill, strokeColour: palette.link});
     }
     if (selectedCellId !== null) {
@@ -69,7 +77,7 @@ export function useMapContent(isStale: boolean): {markers: MapMarker[]; shapes: 
     }
     if (userPosition) {
       const accessibilityLabel = i18n.t('map.markers.user');
-      markers.push({id: 'user', ...userPosition, accessibilityLabel, appearance: {kind: 'user'}});
+      markers.push({id: 'user', ...userPosition, accessibilityLabel, appearance: {kind: 'user'}, zIndex: Z_INDICES.user});
     }
     return {markers: markers.concat(clusters.map(cluster => createLevelMarker(cluster, isStale))), shapes};
   }, [clusters, shadedAreas, userPosition, pinnedCellIds, selectedCellId, isStale, palette, theme]);

@@ -1,0 +1,17 @@
+import {classifyBand} from '../../core/acoustics/bands';
+import type {MarkerAppearance} from '../Services/MapViewProps';
+import type {Palette} from './Palette';
+import {Sizes} from './Spacing';
+
+export const MarkerSizes = {body: 32, userDot: 18, border: 2, halo: 40, haloOpacity: 0.3} as const;
+
+/** A cell is square; a cluster is round, with a halo. After a change, run `npm run generate:markers`. */
+export function describeMarker(appearance: MarkerAppearance, palette: Palette) {
+  const {kind} = appearance;
+  const size = kind === 'user' ? MarkerSizes.userDot : MarkerSizes.body;
+  const shape = {size, radius: kind === 'cell' ? Sizes.controlRadius : size / 2, hasHalo: kind !== 'cell'};
+  if (kind === 'user') return {...shape, colour: palette.link, text: ''};
+  if (kind === 'pin') return {...shape, colour: palette.link, text: appearance.areaName};
+  const colour = appearance.isStale ? palette.secondaryText : palette.bands[classifyBand(appearance.levelDb)];
+  return {...shape, colour, text: String(appearance.levelDb)};
+}
