@@ -16,12 +16,19 @@ import {PROJECT_DIRECTORY} from '../dev/environment';
 import {CHROMIUM_ARGUMENTS, findChromium} from '../dev/server/chromium';
 
 const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'android/app/src/main/res/drawable-xxhdpi');
-const CANVAS = {size: Sizes.touchTarget, pixelRatio: 3, foreground: LightPalette.onFill, ...Typography.smallBold, ...MarkerSizes};
+const CANVAS = {
+  size: Sizes.touchTarget,
+  pixelRatio: 3,
+  foreground: LightPalette.onFill,
+  ...Typography.smallBold,
+  ...MarkerSizes,
+};
 
 function listAppearances(): MarkerAppearance[] {
   const appearances: MarkerAppearance[] = AREA_NAMES.map(areaName => ({kind: 'pin', areaName}));
   for (let levelDb = MIN_LEVEL_DB; levelDb <= MAX_LEVEL_DB; levelDb++) {
-    for (const isStale of [false, true]) appearances.push({kind: 'cell', levelDb, isStale}, {kind: 'cluster', levelDb, isStale});
+    for (const isStale of [false, true])
+      appearances.push({kind: 'cell', levelDb, isStale}, {kind: 'cluster', levelDb, isStale});
   }
   return [...appearances, {kind: 'user'}];
 }

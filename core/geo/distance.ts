@@ -16,7 +16,7 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
 }
 
 /** Valid for offsets that are small relative to the distance from the poles. */
-const offsetPosition = ({lat, lon}: Coordinates, eastM: number, northM: number): Coordinates => ({
+export const offsetPosition = ({lat, lon}: Coordinates, eastM: number, northM: number): Coordinates => ({
   lat: lat + northM / METRES_PER_DEGREE,
   lon: lon + eastM / METRES_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE),
 });

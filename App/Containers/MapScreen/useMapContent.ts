@@ -77,7 +77,13 @@ export function useMapContent(isStale: boolean): {markers: MapMarker[]; shapes: 
     }
     if (userPosition) {
       const accessibilityLabel = i18n.t('map.markers.user');
-      markers.push({id: 'user', ...userPosition, accessibilityLabel, appearance: {kind: 'user'}, zIndex: Z_INDICES.user});
+      markers.push({
+        id: 'user',
+        ...userPosition,
+        accessibilityLabel,
+        appearance: {kind: 'user'},
+        zIndex: Z_INDICES.user,
+      });
     }
     return {markers: markers.concat(clusters.map(cluster => createLevelMarker(cluster, isStale))), shapes};
   }, [clusters, shadedAreas, userPosition, pinnedCellIds, selectedCellId, isStale, palette, theme]);

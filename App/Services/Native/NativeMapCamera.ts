@@ -1,7 +1,14 @@
 import type {Camera as GoogleCamera, LatLng, Region} from 'react-native-maps';
 
 import type {Coordinates} from '../../../core/geo/cell';
-import {getViewportBounds, getWorldSize, projectLatitude, unprojectLatitude, type Camera, type Viewport} from '../../../core/geo/viewport';
+import {
+  getViewportBounds,
+  getWorldSize,
+  projectLatitude,
+  unprojectLatitude,
+  type Camera,
+  type Viewport,
+} from '../../../core/geo/viewport';
 
 export const convertToLatLng = ({lat, lon}: Coordinates): LatLng => ({latitude: lat, longitude: lon});
 

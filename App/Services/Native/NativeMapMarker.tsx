@@ -20,11 +20,19 @@ interface NativeMapMarkerProps {
  */
 export function NativeMapMarker({marker, isScreenReaderEnabled, onPress}: NativeMapMarkerProps) {
   const {appearance, accessibilityLabel, zIndex} = marker;
-  const commonProps = {coordinate: convertToLatLng(marker), zIndex, tracksViewChanges: false, stopPropagation: true, onPress};
+  const commonProps = {
+    coordinate: convertToLatLng(marker),
+    zIndex,
+    tracksViewChanges: false,
+    stopPropagation: true,
+    onPress,
+  };
   if (Platform.OS === 'android') {
     // TalkBack reads only `title`, which also opens a callout on each tap.
     const title = isScreenReaderEnabled ? accessibilityLabel : undefined;
-    return <Marker {...commonProps} anchor={CENTRE_ANCHOR} image={{uri: getMarkerImageName(appearance)}} title={title} />;
+    return (
+      <Marker {...commonProps} anchor={CENTRE_ANCHOR} image={{uri: getMarkerImageName(appearance)}} title={title} />
+    );
   }
   return (
     <Marker {...commonProps}>
