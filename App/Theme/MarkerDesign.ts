@@ -3,7 +3,7 @@ import type {MarkerAppearance} from '../Services/MapViewProps';
 import type {Palette} from './Palette';
 import {Sizes} from './Spacing';
 
-export const MarkerSizes = {body: 32, userDot: 18, border: 2, halo: 40, haloOpacity: 0.3} as const;
+export const MarkerSizes = {body: 30, userDot: 18, border: 2, halo: 38, haloOpacity: 0.3} as const;
 
 /** A cell is square; a cluster is round, with a halo. After a change, run `npm run generate:markers`. */
 export function describeMarker(appearance: MarkerAppearance, palette: Palette) {

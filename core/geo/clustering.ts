@@ -6,8 +6,11 @@ import {getWorldSize, projectLatitude, unprojectLatitude, ZOOM_TOLERANCE, type V
 
 /** Leaves room within 150 mounted markers for the user's position and two pins. */
 export const MAX_CLUSTER_COUNT = 147;
-/** In points, as is MIN_CLUSTER_DISTANCE. */
-export const MIN_BUCKET_SIZE = 76;
+/** From this zoom, buckets shrink to about one cell. */
+export const STREET_ZOOM = 16;
+/** In points, as are the next two. */
+export const WIDE_BUCKET_SIZE = 96;
+const STREET_BUCKET_SIZE = 52;
 const MIN_CLUSTER_DISTANCE = 44;
 const ZOOM_STEP = 0.5;
 
@@ -27,33 +30,34 @@ interface Bucket {
   lonOffsetSum: number;
 }
 
-/** The grid is fixed to the world, so panning does not regroup cells. */
+/** The grid is fixed to the world, so panning does not regroup cells. Odd rows are offset by half a bucket. */
 function createGrid(viewport: Viewport) {
   const worldSize = getWorldSize(viewport.zoom);
   const left = viewport.lon / 360 - viewport.width / worldSize / 2;
   const top = projectLatitude(viewport.lat) - viewport.height / worldSize / 2;
-  for (let zoom = Math.floor((viewport.zoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP; ; zoom -= ZOOM_STEP) {
-    // An even count puts a bucket edge on the antimeridian.
-    const bucketsPerWorld = 2 * Math.max(1, Math.floor(getWorldSize(zoom) / MIN_BUCKET_SIZE / 2));
+  const gridZoom = Math.floor((viewport.zoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP;
+  const minBucketSize = gridZoom >= STREET_ZOOM ? STREET_BUCKET_SIZE : WIDE_BUCKET_SIZE;
+  for (let zoom = gridZoom; ; zoom -= ZOOM_STEP) {
+    const bucketsPerWorld = Math.max(1, Math.floor(getWorldSize(zoom) / minBucketSize));
     const firstColumn = Math.floor(left * bucketsPerWorld);
     const firstRow = Math.floor(top * bucketsPerWorld);
-    const lastColumn = Math.floor((left + viewport.width / worldSize) * bucketsPerWorld);
-    const columnCount = Math.min(bucketsPerWorld, lastColumn - firstColumn + 1);
-    const rowCount = Math.floor((top + viewport.height / worldSize) * bucketsPerWorld) - firstRow + 1;
+    const bucketSize = worldSize / bucketsPerWorld;
+    const columnCount = Math.min(bucketsPerWorld, Math.ceil(viewport.width / bucketSize + 0.5) + 1);
+    const rowCount = Math.ceil(viewport.height / bucketSize) + 1;
     if (columnCount * rowCount > MAX_CLUSTER_COUNT) continue;
     const rowEdges: number[] = [];
     for (let row = 0; row <= rowCount; row++) rowEdges.push(unprojectLatitude((firstRow + row) / bucketsPerWorld));
-    return {bucketsPerWorld, firstColumn, columnCount, rowCount, rowEdges};
+    return {bucketsPerWorld, firstColumn, firstRow, columnCount, rowCount, rowEdges};
   }
 }
 
 function fillBuckets(cells: readonly MapCell[], grid: ReturnType<typeof createGrid>): (Bucket | null)[] {
-  const {bucketsPerWorld, firstColumn, columnCount, rowCount, rowEdges} = grid;
+  const {bucketsPerWorld, firstColumn, firstRow, columnCount, rowCount, rowEdges} = grid;
   const {exp, floor} = Math;
   // Inlines convertLevelToEnergy: a call per cell is slow on Hermes.
   const exponentPerDb = Math.LN10 / 10;
   const columnsPerDegree = bucketsPerWorld / 360;
-  const columnOffset = bucketsPerWorld - (firstColumn % bucketsPerWorld);
+  const columnOffset = 2 * bucketsPerWorld - (firstColumn % bucketsPerWorld);
   const north = rowEdges[0];
   const south = rowEdges[rowCount];
   const buckets = new Array<Bucket | null>(columnCount * rowCount).fill(null);
@@ -62,11 +66,11 @@ function fillBuckets(cells: readonly MapCell[], grid: ReturnType<typeof createGr
     const cell = cells[index];
     const {centreLat, centreLon, cellCount} = cell;
     if (centreLat > north || centreLat <= south) continue;
-    const column = (floor(centreLon * columnsPerDegree) + columnOffset) % bucketsPerWorld;
-    if (column >= columnCount) continue;
     // Comparing with the row edges replaces a Mercator projection per cell. Responses arrive ordered by row.
     while (centreLat > rowEdges[row]) row--;
     while (centreLat <= rowEdges[row + 1]) row++;
+    const column = (floor(centreLon * columnsPerDegree + ((firstRow + row) & 1) / 2) + columnOffset) % bucketsPerWorld;
+    if (column >= columnCount) continue;
     const energySum = exp(cell.avgDb * exponentPerDb) * cellCount;
     const bucket = buckets[row * columnCount + column];
     if (bucket === null) {
@@ -95,7 +99,8 @@ export function clusterCells(cells: readonly MapCell[], viewport: Viewport): Clu
     if (bucket === null) continue;
     const {firstCell, cellCount, energySum} = bucket;
     const lat = firstCell.centreLat + bucket.latOffsetSum / cellCount;
-    const lon = firstCell.centreLon + bucket.lonOffsetSum / cellCount;
+    const meanLon = firstCell.centreLon + bucket.lonOffsetSum / cellCount;
+    const lon = cellCount === 1 ? meanLon : wrapLongitude(meanLon);
     const y = projectLatitude(lat);
     // Cells on both sides of a bucket edge would give overlapping markers. Adjacent buckets are among the latest.
     let isMerged = false;

@@ -2,16 +2,17 @@ import {classifyBand} from '../acoustics/bands';
 import {convertEnergyToLevel, convertLevelToEnergy, roundLevel} from '../acoustics/statistics';
 import type {Band} from '../contracts/enums';
 import type {MapCell, MapCells} from '../contracts/map';
-import {CELL_SIZE_DEG, computeRow, getCellRunBounds, parseCellId, type BoundingBox} from './cell';
+import {computeRow, getCellRunBounds, parseCellId, type BoundingBox, type Coordinates} from './cell';
 import {computeTileColumn, getTileRunBounds} from './tiles';
 
 /** Each area is one native polygon. */
-export const MAX_SHADED_AREA_COUNT = 500;
+export const MAX_SHADED_AREA_COUNT = 400;
 
-/** Adjacent cells or tiles of one row and one band. */
-export interface ShadedArea extends BoundingBox {
+/** Adjacent cells or tiles of one band. */
+interface ShadedArea {
   id: string;
   band: Band;
+  vertices: Coordinates[];
 }
 
 interface GridSquare {
@@ -28,14 +29,8 @@ interface Run {
   band: Band;
 }
 
-function selectVisibleCells({tileLevel, cells}: MapCells, {west, south, east, north}: BoundingBox): MapCell[] {
-  const margin = CELL_SIZE_DEG * (1 << tileLevel);
-  return cells.filter(({centreLat, centreLon}) => {
-    if (centreLat < south - margin || centreLat > north + margin) return false;
-    const isAfterWest = centreLon >= west - margin;
-    const isBeforeEast = centreLon <= east + margin;
-    return west <= east ? isAfterWest && isBeforeEast : isAfterWest || isBeforeEast;
-  });
+interface RunStack extends Omit<ShadedArea, 'vertices'> {
+  boxes: BoundingBox[];
 }
 
 /** Returns the squares ordered by row, then column. */
@@ -71,19 +66,55 @@ function mergeIntoRuns(squares: GridSquare[]): Run[] {
   return runs;
 }
 
-/** Covers the measured ground within `box`, on the finest grid that needs at most MAX_SHADED_AREA_COUNT areas. */
-export function computeShadedAreas(mapCells: MapCells, box: BoundingBox): ShadedArea[] {
-  const cells = selectVisibleCells(mapCells, box);
-  for (let {tileLevel} = mapCells; ; tileLevel++) {
-    const runs = mergeIntoRuns(groupIntoSquares(cells, tileLevel));
-    if (runs.length <= MAX_SHADED_AREA_COUNT) return runs.map(run => createShadedArea(tileLevel, run));
+/** Joins each run to at most one overlapping run of the row below, which gives outlines without holes. */
+function stackRuns(runs: Run[], tileLevel: number): RunStack[] {
+  const stacks: RunStack[] = [];
+  let previousRowStacks: RunStack[] = [];
+  let rowStacks: RunStack[] = [];
+  for (let index = 0; index < runs.length; index++) {
+    const {row, firstColumn, lastColumn, band} = runs[index];
+    if (index > 0 && runs[index - 1].row !== row) {
+      previousRowStacks = runs[index - 1].row === row - 1 ? rowStacks : [];
+      rowStacks = [];
+    }
+    const box =
+      tileLevel === 0
+        ? getCellRunBounds(row, firstColumn, lastColumn)
+        : getTileRunBounds(tileLevel, row, firstColumn, lastColumn);
+    let stack: RunStack | undefined;
+    for (let other = 0; other < previousRowStacks.length && !stack; other++) {
+      const candidate = previousRowStacks[other];
+      if (candidate.band !== band) continue;
+      const top = candidate.boxes[candidate.boxes.length - 1];
+      if (top.north === box.south && top.west < box.east && box.west < top.east) stack = candidate;
+    }
+    if (!stack) {
+      stack = {id: `${tileLevel}:${row}:${firstColumn}`, band, boxes: []};
+      stacks.push(stack);
+    }
+    stack.boxes.push(box);
+    rowStacks.push(stack);
   }
+  return stacks;
 }
 
-const createShadedArea = (tileLevel: number, {row, firstColumn, lastColumn, band}: Run): ShadedArea => ({
-  id: `${tileLevel}:${row}:${firstColumn}:${lastColumn}`,
-  band,
-  ...(tileLevel === 0
-    ? getCellRunBounds(row, firstColumn, lastColumn)
-    : getTileRunBounds(tileLevel, row, firstColumn, lastColumn)),
-});
+/** The outline of boxes that are stacked from south to north. */
+export function traceOutline(boxes: BoundingBox[]): Coordinates[] {
+  const eastSide: Coordinates[] = [];
+  const westSide: Coordinates[] = [];
+  for (let index = 0; index < boxes.length; index++) {
+    const {west, south, east, north} = boxes[index];
+    eastSide.push({lat: south, lon: east}, {lat: north, lon: east});
+    westSide.push({lat: south, lon: west}, {lat: north, lon: west});
+  }
+  return eastSide.concat(westSide.reverse());
+}
+
+/** Covers the measured ground on the finest grid that needs at most MAX_SHADED_AREA_COUNT areas. */
+export function computeShadedAreas(mapCells: MapCells): ShadedArea[] {
+  for (let {tileLevel} = mapCells; ; tileLevel++) {
+    const stacks = stackRuns(mergeIntoRuns(groupIntoSquares(mapCells.cells, tileLevel)), tileLevel);
+    if (stacks.length > MAX_SHADED_AREA_COUNT) continue;
+    return stacks.map(({id, band, boxes}) => ({id, band, vertices: traceOutline(boxes)}));
+  }
+}

@@ -7,7 +7,7 @@ import {createTileUrlTemplate, MAPBOX_TILE_SIZE} from '../../App/Services/Mapbox
 import type {MapShape, MapViewProps} from '../../App/Services/MapViewProps';
 import {MapSizes} from '../../App/Theme/MapTheme';
 import {areCamerasClose, MAX_ZOOM, MIN_ZOOM, type Camera} from '../../core/geo/viewport';
-import {loadOfflineStyle} from './offlineBasemap';
+import {FIRST_TOP_LAYER_ID, loadOfflineStyle} from './offlineBasemap';
 
 /** MapLibre's world is 512 points wide at zoom 0. */
 const ZOOM_OFFSET = 1;
@@ -25,11 +25,13 @@ export const loadStyle = async (accessToken: string, isDark: boolean) =>
   accessToken ? createMapboxStyle(accessToken, isDark) : loadOfflineStyle(isDark);
 
 function addShapeLayers(map: MapLibreMap) {
-  const firstLabelLayerId = map.getStyle().layers.find(layer => layer.type === 'symbol')?.id;
   map.addSource('shapes', {type: 'geojson', data: {type: 'FeatureCollection', features: []}});
   // Antialiasing would draw seams between adjacent shapes.
   const fillPaint = {'fill-color': ['get', 'fillColour'] as ['get', string], 'fill-antialias': false};
-  map.addLayer({id: 'shape-fills', type: 'fill', source: 'shapes', paint: fillPaint}, firstLabelLayerId);
+  map.addLayer(
+    {id: 'shape-fills', type: 'fill', source: 'shapes', paint: fillPaint},
+    map.getLayer(FIRST_TOP_LAYER_ID)?.id,
+  );
   map.addLayer({
     id: 'shape-strokes',
     type: 'line',

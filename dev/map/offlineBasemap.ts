@@ -13,11 +13,13 @@ const TILE_URLS = import.meta.glob<string>('../../node_modules/@mapbox/mvt-fixtu
   eager: true,
   exhaustive: true,
 });
+/** Water and labels are drawn above the shading, so that the city stays recognisable. */
+export const FIRST_TOP_LAYER_ID = 'water-top';
 const LAYER_NAMES = ['landuse', 'water', 'road', 'road_label', 'place_label'];
 const UNDRAWN_CLASSES = ['parking', 'pitch', 'school', 'service', 'pedestrian', 'grass'];
 
 const LIGHT_COLOURS = {
-  land: '#EEF0EE',
+  land: '#E9ECEA',
   park: '#DFE8DC',
   water: '#B5D9E8',
   road: '#FFFFFF',
@@ -30,7 +32,7 @@ const DARK_COLOURS = {
   land: '#171D20',
   park: '#18241F',
   water: '#0B2A38',
-  road: '#353F44',
+  road: '#3D484D',
   motorway: '#5A666C',
   rail: '#4A555A',
   label: '#E1E8EA',
@@ -104,6 +106,12 @@ function createLayers(colours: typeof LIGHT_COLOURS): LayerSpecification[] {
     createRoadLayer(['major_rail'], colours.rail, 0.4, 11),
     createRoadLayer(['motorway_link'], colours.motorway, 1.2, 11),
     createRoadLayer(['motorway', 'trunk'], colours.motorway, 3, 6),
+    {
+      ...selectFeatures('water'),
+      id: FIRST_TOP_LAYER_ID,
+      type: 'fill',
+      paint: {'fill-color': colours.water, 'fill-opacity': 0.8},
+    },
     {
       ...selectFeatures('road_label', ['street']),
       type: 'symbol',

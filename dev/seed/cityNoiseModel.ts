@@ -16,15 +16,15 @@ const BACKGROUND_DB = 33;
 
 /** Invented daytime levels beside each class of road, and how many cells away it is still heard. */
 const ROAD_SOURCES: Partial<Record<string, {levelDb: number; rangeCellCount: number}>> = {
-  motorway: {levelDb: 80, rangeCellCount: 4},
-  trunk: {levelDb: 76, rangeCellCount: 3},
+  motorway: {levelDb: 84, rangeCellCount: 4},
+  trunk: {levelDb: 79, rangeCellCount: 3},
   major_rail: {levelDb: 62, rangeCellCount: 1},
   primary: {levelDb: 66, rangeCellCount: 1},
   secondary: {levelDb: 55, rangeCellCount: 0},
   tertiary: {levelDb: 46, rangeCellCount: 0},
   street: {levelDb: 36, rangeCellCount: 0},
 };
-const ATTENUATION_DB_PER_M = 0.11;
+const ATTENUATION_DB_PER_M = 0.13;
 
 function sampleLines(geometry: Geometry): Coordinates[] {
   const lines =
@@ -78,7 +78,7 @@ export function modelCityNoise() {
   }
   return [...roadByCellId.keys()].map(cellId => {
     const downtownDistanceKm = computeDistanceM(DOWNTOWN, getCellCentre(cellId)) / 1000;
-    const sourcesDb = [BACKGROUND_DB, 66 - 13 * downtownDistanceKm, trafficDbByCellId.get(cellId) ?? 0];
+    const sourcesDb = [BACKGROUND_DB, 67 - 14 * downtownDistanceKm, trafficDbByCellId.get(cellId) ?? 0];
     const dayLevelDb = convertEnergyToLevel(sourcesDb.reduce((sum, levelDb) => sum + convertLevelToEnergy(levelDb), 0));
     return {cellId, dayLevelDb, downtownDistanceKm};
   });

@@ -64,12 +64,12 @@ export function CellSheet({cellId, viewport, onPin}: CellSheetProps) {
         <IconButton icon="close" colour="secondaryText" label={t('common.close')} onPress={closeSheet} />
       </View>
       {cell && (
-        <AppText variant="small">
-          {t(cell.count === null ? 'map.sheet.fewReadings' : 'map.sheet.readings', {
-            readingCount: cell.count,
-            time: formatDateTime(Date.parse(cell.lastAt)),
-          })}
-        </AppText>
+        <View style={CommonStyles.wrappingRow}>
+          <AppText variant="smallBold">
+            {cell.count === null ? t('map.sheet.fewReadings') : t('map.sheet.readings', {readingCount: cell.count})}
+          </AppText>
+          <AppText variant="small">{t('map.sheet.latest', {time: formatDateTime(Date.parse(cell.lastAt))})}</AppText>
+        </View>
       )}
       {detail.status === 'ready' && <PeriodLevels periods={detail.cell.periods} />}
       {detail.status === 'empty' && <AppText variant="small">{t('map.sheet.empty')}</AppText>}

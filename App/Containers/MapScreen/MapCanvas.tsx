@@ -6,6 +6,7 @@ import {useServices} from '../../Helpers/ServicesContext';
 import {useAppSelector} from '../../Stores/Hooks';
 import {useMapContent} from './useMapContent';
 import {computeCellId, type Coordinates} from '../../../core/geo/cell';
+import {STREET_ZOOM} from '../../../core/geo/clustering';
 import type {Camera, Viewport} from '../../../core/geo/viewport';
 import type {Basemap, MapMarker} from '../../Services/MapViewProps';
 import {setCamera, setSelectedCell} from '../../Stores/NoiseMap/Actions';
@@ -30,7 +31,10 @@ export const MapCanvas = memo(function MapCanvas({viewport, basemap, onLoad}: Ma
   const {MapView} = useServices();
   const hasSelection = useAppSelector(selectSelectedCellId) !== null;
   const isPicking = useAppSelector(selectPickingAreaName) !== null;
-  const content = useMapContent(useAppSelector(selectAreCellsStale) || basemap === null);
+  const content = useMapContent(
+    useAppSelector(selectAreCellsStale) || basemap === null,
+    Math.round(viewport.zoom) >= STREET_ZOOM,
+  );
   const onCameraChange = useCallback((camera: Camera) => dispatch(setCamera(camera)), [dispatch]);
 
   function choosePosition({lat, lon}: Coordinates) {

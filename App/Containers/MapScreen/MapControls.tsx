@@ -12,22 +12,15 @@ interface MapControlsProps {
   isLocating: boolean;
   onZoomChange(zoom: number): void;
   onLocate(): void;
-  /** Absent while the user is choosing an area. */
-  onCompare?(): void;
 }
 
-export function MapControls({zoom, isLocating, onZoomChange, onLocate, onCompare}: MapControlsProps) {
+export function MapControls({zoom, isLocating, onZoomChange, onLocate}: MapControlsProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const groupStyle = [styles.controlGroup, {boxShadow: useMapTheme().shadow}];
   return (
     <View style={styles.controls}>
-      {onCompare && (
-        <View style={groupStyle}>
-          <IconButton icon="scale-balance" label={t('compareAreas.title')} onPress={onCompare} />
-        </View>
-      )}
       <View style={groupStyle}>
         <IconButton
           icon="plus"

@@ -5,7 +5,7 @@ import {ActivityIndicator, View, type LayoutChangeEvent} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {usePalette} from '../../Theme';
+import {CommonStyles, usePalette} from '../../Theme';
 import {useStyles} from './MapScreenStyle';
 import {computeCellId} from '../../../core/geo/cell';
 import {PERIOD_FILTERS} from '../../../core/geo/periods';
@@ -24,6 +24,8 @@ import {
 } from '../../Stores/NoiseMap/Selectors';
 import {showToast} from '../../Stores/Runtime/Actions';
 import {ChoiceChips} from '../../Components/ChoiceChips';
+import {IconButton} from '../../Components/IconButton';
+import type {PopupMenuItem} from '../../Components/PopupMenu';
 import {ScreenLayout} from '../../Components/ScreenLayout';
 import {AreaPickerPanel, AreaPickerTarget} from './AreaPicker';
 import {CellSheet} from './CellSheet';
@@ -46,6 +48,10 @@ export function MapScreen({navigation, route}: TabScreenProps<'Map'>) {
   const pickingAreaName = useAppSelector(selectPickingAreaName);
   const [basemap, setBasemap] = useState<Basemap | null>(null);
   const openComparison = () => navigation.navigate('CompareAreas');
+  const menuItems: PopupMenuItem[] = [
+    {label: t('compareAreas.title'), icon: 'scale-balance', onSelect: openComparison},
+    {label: t('map.refresh'), icon: 'refresh', onSelect: () => dispatch(MapActions.refreshMap())},
+  ];
 
   const requestedCellId = route.params?.cellId;
   useEffect(() => {
@@ -73,7 +79,18 @@ export function MapScreen({navigation, route}: TabScreenProps<'Map'>) {
   }
 
   return (
-    <ScreenLayout title={t('map.title')} isScrollable={false}>
+    <ScreenLayout title={t('map.title')} isScrollable={false} menuItems={menuItems}>
+      <View style={styles.filters}>
+        <View style={CommonStyles.fill}>
+          <ChoiceChips
+            label={t('map.periodFilter')}
+            options={PERIOD_FILTERS.map(value => ({value, label: t(`map.periods.${value}`)}))}
+            selectedValue={period}
+            onSelect={value => dispatch(setPeriod(value))}
+          />
+        </View>
+        <IconButton icon="scale-balance" label={t('compareAreas.title')} onPress={openComparison} />
+      </View>
       <View testID="map-container" style={styles.map} onLayout={reportSize}>
         {viewport && <MapCanvas viewport={viewport} basemap={basemap} onLoad={setBasemap} />}
         {viewport && pickingAreaName && <AreaPickerTarget areaName={pickingAreaName} viewport={viewport} />}
@@ -82,14 +99,6 @@ export function MapScreen({navigation, route}: TabScreenProps<'Map'>) {
             {isLoading && (
               <ActivityIndicator aria-label={t('common.loading')} color={palette.link} style={styles.spinner} />
             )}
-            <View style={styles.filters}>
-              <ChoiceChips
-                label={t('map.periodFilter')}
-                options={PERIOD_FILTERS.map(value => ({value, label: t(`map.periods.${value}`)}))}
-                selectedValue={period}
-                onSelect={value => dispatch(setPeriod(value))}
-              />
-            </View>
             <View style={styles.notice}>{!selectedCellId && !pickingAreaName && <MapNotice basemap={basemap} />}</View>
             <View style={styles.middle}>
               <MapAttribution basemap={basemap} onOpenLink={url => dispatch(MapActions.openAttributionLink(url))} />
@@ -99,7 +108,6 @@ export function MapScreen({navigation, route}: TabScreenProps<'Map'>) {
                   isLocating={isLocating}
                   onZoomChange={zoom => dispatch(MapActions.setCamera({...viewport, zoom}))}
                   onLocate={() => dispatch(MapActions.locateUser())}
-                  onCompare={pickingAreaName ? undefined : openComparison}
                 />
               )}
             </View>

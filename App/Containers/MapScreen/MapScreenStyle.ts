@@ -8,8 +8,8 @@ const COVER = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0} as co
 export const useStyles = createThemedStyles(palette => ({
   map: {flex: 1, overflow: 'hidden'},
   overlay: {...COVER, pointerEvents: 'box-none'},
-  filters: {alignSelf: 'flex-start', margin: Spacing.sm},
-  notice: {marginHorizontal: Spacing.sm},
+  filters: {flexDirection: 'row', padding: Spacing.sm, paddingRight: Spacing.xs},
+  notice: {margin: Spacing.sm},
   middle: {flex: 1, flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none'},
 
   controls: {gap: Spacing.sm, margin: Spacing.sm},
@@ -50,7 +50,8 @@ export const useStyles = createThemedStyles(palette => ({
     borderTopColor: palette.separator,
     backgroundColor: palette.background,
   },
-  legendSwatch: {height: Spacing.sm, marginBottom: Spacing.xs, borderRadius: Spacing.xs},
+  legendSwatch: {...CommonStyles.centred, height: Spacing.sm, marginBottom: Spacing.xs, borderRadius: Spacing.xs},
+  legendDot: {width: MapSizes.legendDot, height: MapSizes.legendDot, borderRadius: MapSizes.legendDot / 2},
 
   pickerTarget: {...COVER, ...CommonStyles.centred, pointerEvents: 'none'},
   pickerCircle: {position: 'absolute', borderWidth: MapSizes.shapeStroke, borderColor: palette.link},

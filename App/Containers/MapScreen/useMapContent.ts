@@ -5,9 +5,10 @@ import {usePalette} from '../../Theme';
 import {useMapTheme} from '../../Theme/MapTheme';
 import {classifyBand} from '../../../core/acoustics/bands';
 import {AREA_RADIUS_M} from '../../../core/geo/areaLevel';
-import {getCellCentre, getCellRunBounds, parseCellId, type BoundingBox} from '../../../core/geo/cell';
+import {getCellCentre, getCellRunBounds, parseCellId} from '../../../core/geo/cell';
 import type {Cluster} from '../../../core/geo/clustering';
 import {getCircleVertices} from '../../../core/geo/distance';
+import {traceOutline} from '../../../core/geo/shading';
 import {formatLevelWithUnit} from '../../Helpers/Formatting';
 import {i18n} from '../../Localization';
 import type {MapMarker, MapShape} from '../../Services/MapViewProps';
@@ -21,13 +22,6 @@ import {
 } from '../../Stores/NoiseMap/Selectors';
 
 const Z_INDICES = {user: 1, level: 2, pin: 3};
-
-const getCorners = ({west, south, east, north}: BoundingBox) => [
-  {lat: south, lon: west},
-  {lat: south, lon: east},
-  {lat: north, lon: east},
-  {lat: north, lon: west},
-];
 
 function createLevelMarker({id, lat, lon, avgDb, cellCount}: Cluster, isStale: boolean): MapMarker {
   const kind = cellCount === 1 ? 'cell' : 'cluster';
@@ -44,40 +38,34 @@ function createLevelMarker({id, lat, lon, avgDb, cellCount}: Cluster, isStale: b
   };
 }
 
-export function useMapContent(isStale: boolean): {markers: MapMarker[]; shapes: MapShape[]} {
+export function useMapContent(isStale: boolean, isStreetView: boolean): {markers: MapMarker[]; shapes: MapShape[]} {
   const palette = usePalette();
   const theme = useMapTheme();
+  const shading = isStreetView ? theme.streetShading : theme.shading;
   const clusters = useAppSelector(selectClusters);
   const shadedAreas = useAppSelector(selectShadedAreas);
   const userPosition = useAppSelector(selectUserPosition);
   const pinnedCellIds = useAppSelector(selectPinnedCellIds);
   const selectedCellId = useAppSelector(selectSelectedCellId);
 
-  return useMemo(() => {
-    const markers: MapMarker[] = [];
-    const shapes: MapShape[] = shadedAreas.map(area => ({
-      id: area.id,
-      vertices: getCorners(area),
-      fillColour: isStale ? theme.staleShading : theme.shading[area.band],
-    }));
-    for (const areaName of AREA_NAMES) {
-      const cellId = pinnedCellIds[areaName];
-      if (cellId === null) continue;
-      const id = `${areaName}:${cellId}`;
-      const centre = getCellCentre(cellId);
+  const pins = useMemo(
+    () =>
+      AREA_NAMES.flatMap(areaName => {
+        const cellId = pinnedCellIds[areaName];
+        return cellId === null ? [] : [{id: `${areaName}:${cellId}`, areaName, ...getCellCentre(cellId)}];
+      }),
+    [pinnedCellIds],
+  );
+
+  const markers = useMemo(() => {
+    const result = clusters.map(cluster => createLevelMarker(cluster, isStale));
+    for (const {areaName, ...pin} of pins) {
       const accessibilityLabel = i18n.t('compareAreas.area', {areaName});
-      const vertices = getCircleVertices(centre, AREA_RADIUS_M);
-      markers.push({id, ...centre, accessibilityLabel, appearance: {kind: 'pin', areaName}, zIndex: Z_INDICES.pin});
-      shapes.push({id, vertices, fillColour: theme.areaFill, strokeColour: palette.link});
-    }
-    if (selectedCellId !== null) {
-      const {row, column} = parseCellId(selectedCellId);
-      const vertices = getCorners(getCellRunBounds(row, column, column));
-      shapes.push({id: selectedCellId, vertices, fillColour: 'transparent', strokeColour: palette.text});
+      result.push({...pin, accessibilityLabel, appearance: {kind: 'pin', areaName}, zIndex: Z_INDICES.pin});
     }
     if (userPosition) {
       const accessibilityLabel = i18n.t('map.markers.user');
-      markers.push({
+      result.push({
         id: 'user',
         ...userPosition,
         accessibilityLabel,
@@ -85,6 +73,25 @@ export function useMapContent(isStale: boolean): {markers: MapMarker[]; shapes: 
         zIndex: Z_INDICES.user,
       });
     }
-    return {markers: markers.concat(clusters.map(cluster => createLevelMarker(cluster, isStale))), shapes};
-  }, [clusters, shadedAreas, userPosition, pinnedCellIds, selectedCellId, isStale, palette, theme]);
+    return result;
+  }, [clusters, pins, userPosition, isStale]);
+
+  const shapes = useMemo(() => {
+    const result: MapShape[] = shadedAreas.map(({band, ...area}) => ({
+      ...area,
+      fillColour: isStale ? theme.staleShading : shading[band],
+    }));
+    for (const pin of pins) {
+      const vertices = getCircleVertices(pin, AREA_RADIUS_M);
+      result.push({id: pin.id, vertices, fillColour: theme.areaFill, strokeColour: palette.link});
+    }
+    if (selectedCellId !== null) {
+      const {row, column} = parseCellId(selectedCellId);
+      const vertices = traceOutline([getCellRunBounds(row, column, column)]);
+      result.push({id: selectedCellId, vertices, fillColour: 'transparent', strokeColour: palette.text});
+    }
+    return result;
+  }, [shadedAreas, pins, selectedCellId, isStale, palette, theme, shading]);
+
+  return {markers, shapes};
 }

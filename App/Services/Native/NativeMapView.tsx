@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {AccessibilityInfo, Platform} from 'react-native';
 import Config from 'react-native-config';
 import MapView, {Polygon, UrlTile, type MapPressEvent, type Region} from 'react-native-maps';
@@ -7,7 +7,7 @@ import {CommonStyles} from '../../Theme';
 import {MapSizes, useMapTheme} from '../../Theme/MapTheme';
 import {areCamerasClose, type Camera} from '../../../core/geo/viewport';
 import {createTileUrlTemplate, MAPBOX_TILE_SIZE} from '../MapboxTiles';
-import type {MapMarker, MapViewProps} from '../MapViewProps';
+import type {MapMarker, MapShape, MapViewProps} from '../MapViewProps';
 import {convertFromRegion, convertToGoogleCamera, convertToLatLng, convertToRegion} from './NativeMapCamera';
 import {NativeMapMarker} from './NativeMapMarker';
 
@@ -24,6 +24,18 @@ function useIsScreenReaderEnabled(): boolean {
   }, []);
   return isEnabled;
 }
+
+const ShapePolygon = memo(function ShapePolygon({vertices, fillColour, strokeColour = 'transparent'}: MapShape) {
+  return (
+    <Polygon
+      coordinates={vertices.map(convertToLatLng)}
+      fillColor={fillColour}
+      strokeColor={strokeColour}
+      strokeWidth={MapSizes.shapeStroke}
+      tappable={false}
+    />
+  );
+});
 
 function TiledMap({urlTemplate, ...props}: MapViewProps & {urlTemplate: string}) {
   const {viewport} = props;
@@ -80,15 +92,8 @@ function TiledMap({urlTemplate, ...props}: MapViewProps & {urlTemplate: string})
       onPress={reportMapPress}
     >
       <UrlTile urlTemplate={urlTemplate} tileSize={MAPBOX_TILE_SIZE} zIndex={-1} shouldReplaceMapContent />
-      {props.shapes.map(({id, vertices, fillColour, strokeColour = 'transparent'}) => (
-        <Polygon
-          key={id}
-          coordinates={vertices.map(convertToLatLng)}
-          fillColor={fillColour}
-          strokeColor={strokeColour}
-          strokeWidth={MapSizes.shapeStroke}
-          tappable={false}
-        />
+      {props.shapes.map(shape => (
+        <ShapePolygon key={shape.id} {...shape} />
       ))}
       {props.markers.map(marker => (
         <NativeMapMarker

@@ -3,7 +3,6 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from '..';
 import {clusterCells} from '../../../core/geo/clustering';
 import {computeShadedAreas} from '../../../core/geo/shading';
-import {getViewportBounds} from '../../../core/geo/viewport';
 
 export const selectCamera = (state: RootState) => state.noiseMap.camera;
 export const selectCellsStatus = (state: RootState) => state.noiseMap.cellsStatus;
@@ -28,8 +27,8 @@ export const selectClusters = createSelector([selectVisibleSnapshot, selectViewp
   snapshot && viewport ? clusterCells(snapshot.cells, viewport) : [],
 );
 
-export const selectShadedAreas = createSelector([selectVisibleSnapshot, selectViewport], (snapshot, viewport) =>
-  snapshot && viewport ? computeShadedAreas(snapshot, getViewportBounds(viewport)) : [],
+export const selectShadedAreas = createSelector([selectVisibleSnapshot], snapshot =>
+  snapshot ? computeShadedAreas(snapshot) : [],
 );
 
 /** The values of the cell's marker, which follow the period filter and work offline; else the overall values. */
