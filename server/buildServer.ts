@@ -1,3 +1,5 @@
+import {constants} from 'node:zlib';
+
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
@@ -23,6 +25,12 @@ import {registerValidation} from './validation';
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 const HEALTH_CHECK_TIMEOUT_MS = 2000;
+const COMPRESSION_OPTIONS = {
+  globalDecompression: false,
+  // At the default levels, compressing a sync page or a map view takes longer than querying it.
+  zlibOptions: {level: constants.Z_BEST_SPEED},
+  brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
+};
 
 export async function buildServer({logStream, ...context}: ServerContext & {logStream?: LogStream}): Promise<Server> {
   const {config, database} = context;
@@ -48,7 +56,7 @@ export async function buildServer({logStream, ...context}: ServerContext & {logS
   });
   registerValidation(app);
   await app.register(helmet);
-  await app.register(compress, {globalDecompression: false});
+  await app.register(compress, COMPRESSION_OPTIONS);
   await registerRateLimits(app, config);
   await registerOpenApi(app);
 

@@ -4,6 +4,8 @@ import {STATUS_BY_ERROR_CODE} from '../core/contracts/errors';
 import {isTransientDatabaseError} from './database/connection';
 import {ApiError} from './errors';
 
+const BODY_HEADER_NAMES = ['content-type', 'content-length', 'content-encoding', 'content-range'];
+
 function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const {statusCode = 500, message} = error;
   if (error instanceof ApiError) return error;
@@ -22,6 +24,8 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   const {code, message, headers} = convertToApiError(error, request);
   const status = STATUS_BY_ERROR_CODE[code];
   if (status >= 500) request.log.error({err: error}, 'request failed');
+  // A stream that fails before its first byte has already set the headers of its own body.
+  for (const name of BODY_HEADER_NAMES) reply.removeHeader(name);
   return reply
     .status(status)
     .headers({...headers, 'cache-control': 'no-store'})
