@@ -27,7 +27,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const HEALTH_CHECK_TIMEOUT_MS = 2000;
 const COMPRESSION_OPTIONS = {
   globalDecompression: false,
-  // At the default levels, compressing a sync page or a map view takes longer than querying it.
+  // At the default levels, compressing a map view takes longer than querying it.
   zlibOptions: {level: constants.Z_BEST_SPEED},
   brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
 };

@@ -2,12 +2,15 @@ import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {request as createHttpRequest} from 'node:http';
 
-import {startApiServer} from '../../dev/server/startApiServer';
+import {registerTestLoginRoute, testLoginProviders} from '../../dev/server/testLoginIssuer';
 import {IDENTITY_TOKEN_PATH} from '../../dev/standIns/testLogins';
+import {buildServer} from '../../server/buildServer';
+import {parseServerConfig} from '../../server/config';
 import {createDatabase} from '../../server/database/connection';
 import {createHttpClient, fetchBody} from './support/httpClient';
 import {createSessionChange, postSync, pullAllRecords} from './support/syncFixtures';
 import {createTestDeployment} from './support/testDeployment';
+import {TEST_ENVIRONMENT} from './support/testServer';
 
 let deployment, first, second;
 beforeAll(async () => {
@@ -28,8 +31,10 @@ describe('the production bundle outside the checkout', () => {
 
   test('refuses test logins and the tokens of a development server on the same database', async () => {
     const database = createDatabase(deployment.databaseUrl);
-    const devServer = await startApiServer({database, port: 0, environment: {}, seed: async () => {}});
-    const devClient = {request: createHttpClient(devServer.url)};
+    const config = parseServerConfig({...TEST_ENVIRONMENT, TOKEN_SECRET: 'x'.repeat(32)});
+    const devApp = await buildServer({database, config, identityProviders: testLoginProviders});
+    registerTestLoginRoute(devApp);
+    const devClient = {request: createHttpClient(await devApp.listen({host: '127.0.0.1', port: 0}))};
     try {
       for (const provider of ['google', 'apple']) {
         const login = {provider, subject: 'moderator'};
@@ -45,7 +50,7 @@ describe('the production bundle outside the checkout', () => {
         expect((await first.request('POST', IDENTITY_TOKEN_PATH, {body: login})).status).toBe(404);
       }
     } finally {
-      await devServer.app.close();
+      await devApp.close();
       await database.destroy();
     }
   });
