@@ -24,11 +24,10 @@ export function SignInDialog({step}: {step: 'signIn' | 'guestMove'}) {
 
   return (
     <CentredModal title={t(`account.${step}.title`)} onDismiss={closeDialog}>
-      <AppText>
-        {step === 'guestMove' && guestDataCounts
-          ? t('account.guestMove.message', {items: formatGuestDataCounts(guestDataCounts)})
-          : t('account.guestExplanation')}
-      </AppText>
+      {step === 'guestMove' && guestDataCounts && (
+        <AppText variant="bold">{formatGuestDataCounts(guestDataCounts)}</AppText>
+      )}
+      <AppText>{t(step === 'guestMove' ? 'account.guestMove.message' : 'account.guestExplanation')}</AppText>
       {errorMessage !== null && <Banner severity="error" message={errorMessage} />}
       {runningOperation === 'guestMove' && (
         <ProgressBar label={t('account.guestMove.progress')} progress={guestMoveProgress} />

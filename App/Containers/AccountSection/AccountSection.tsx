@@ -38,7 +38,7 @@ export function AccountSection() {
         <ListRow
           icon="account-arrow-left-outline"
           title={t('account.guestMove.rowTitle')}
-          subtitle={formatGuestDataCounts(guestDataCounts)}
+          subtitle={t('account.guestMove.rowSubtitle', {items: formatGuestDataCounts(guestDataCounts)})}
           onPress={() => dispatch(openAccountDialog('guestMove'))}
         />
       )}

@@ -15,13 +15,13 @@ export function SyncStatusBanner() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const isSyncIncomplete = useAppSelector(selectIsSyncIncomplete);
-  const {icon, message, fraction, hasFailed} = useSyncStatus();
+  const {icon, message, cause, fraction, hasFailed} = useSyncStatus();
   if (!isSyncIncomplete) return null;
   return (
     <View testID="sync-banner" style={CommonStyles.stack}>
       <Banner
         icon={icon}
-        message={message}
+        message={cause ? `${message}\n${cause}` : message}
         severity={hasFailed ? 'warning' : 'info'}
         action={hasFailed ? {label: t('common.retry'), onPress: () => dispatch(requestSync())} : undefined}
       />

@@ -24,7 +24,10 @@ export function SyncStatusCard() {
   const {progress, summary} = useAppSelector(selectSyncState);
   const isOnline = useAppSelector(selectIsOnline);
   const isMeteredUploadAllowed = useAppSelector(state => selectSettings(state).isMeteredUploadAllowed);
-  const {icon, message, fraction, hasFailed} = useSyncStatus();
+  const {icon, message, cause, details = [], fraction, hasFailed} = useSyncStatus();
+  const lastSyncText =
+    summary.lastSyncedAt !== null && t('sync.lastSynced', {time: formatDateTime(summary.lastSyncedAt)});
+  const detailText = [cause, ...details, lastSyncText].filter(Boolean).join('\n');
   return (
     <View>
       <InfoCard title={t('sync.title')}>
@@ -32,9 +35,9 @@ export function SyncStatusCard() {
           <Icon name={icon} colour={hasFailed ? 'warning' : 'link'} />
           <View accessible style={CommonStyles.fill}>
             <AppText testID="sync-status">{message}</AppText>
-            {summary.lastSyncedAt !== null && (
+            {detailText !== '' && (
               <AppText variant="small" colour="secondaryText">
-                {t('sync.lastSynced', {time: formatDateTime(summary.lastSyncedAt)})}
+                {detailText}
               </AppText>
             )}
           </View>

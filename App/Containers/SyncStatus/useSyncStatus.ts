@@ -6,10 +6,22 @@ import {selectCanUploadLargeRecordings, selectSyncState} from '../../Stores/Sync
 import type {IconName} from '../../Components/Icon';
 
 const BYTES_PER_MB = 1_000_000;
+const COUNTS_BY_PRIORITY = [
+  'pendingCount',
+  'overQuotaCount',
+  'rejectedCount',
+  'pendingRecordingCount',
+  'deferredRecordingCount',
+] as const;
 
 interface SyncStatusDescription {
   icon: IconName;
+  /** The most important fact. */
   message: string;
+  /** Why the sync has stopped. */
+  cause?: string;
+  /** The remaining facts. */
+  details?: string[];
   /** 0 to 1, for a transfer of known size. */
   fraction?: number;
   /** The user can ask for another attempt. */
@@ -39,15 +51,15 @@ export function useSyncStatus(): SyncStatusDescription {
     deferredRecordingCount,
     pendingRecordingCount: summary.pendingRecordingCount - deferredRecordingCount,
   };
-  const sentences: string[] = (
-    ['pendingCount', 'pendingRecordingCount', 'deferredRecordingCount', 'rejectedCount', 'overQuotaCount'] as const
-  )
-    .filter(name => counts[name] > 0)
-    .map(name => i18n.t(`sync.${name}`, {count: counts[name]}));
+  const facts: string[] = COUNTS_BY_PRIORITY.filter(name => counts[name] > 0).map(name =>
+    i18n.t(`sync.${name}`, {count: counts[name]}),
+  );
+  const cause = isOnline ? (errorMessage ?? undefined) : i18n.t('sync.offline');
+  if (facts.length === 0 && !cause) return {icon: 'cloud-check-outline', message: i18n.t('sync.synced')};
 
-  if (!isOnline) return {icon: 'cloud-off-outline', message: [...sentences, i18n.t('sync.offline')].join(' ')};
-  if (errorMessage !== null) sentences.push(errorMessage);
-  if (sentences.length === 0) return {icon: 'cloud-check-outline', message: i18n.t('sync.synced')};
+  const [message = i18n.t('sync.paused'), ...details] = facts;
+  if (summary.overQuotaCount > 0) details.push(i18n.t('sync.overQuotaAdvice'));
+  if (!isOnline) return {icon: 'cloud-off-outline', message, cause, details};
   const hasFailed = errorMessage !== null || summary.rejectedCount + summary.overQuotaCount > 0;
-  return {icon: hasFailed ? 'cloud-alert' : 'cloud-upload-outline', message: sentences.join(' '), hasFailed};
+  return {icon: hasFailed ? 'cloud-alert-outline' : 'cloud-upload-outline', message, cause, details, hasFailed};
 }
