@@ -1,11 +1,11 @@
 import {useAppSelector} from '../../Stores/Hooks';
+import {formatByteLength} from '../../Helpers/ByteFormatting';
 import {i18n} from '../../Localization';
 import type {SyncProgress} from '../../Models/SyncStatus';
 import {selectIsOnline} from '../../Stores/Runtime/Selectors';
 import {selectCanUploadLargeRecordings, selectSyncState} from '../../Stores/Sync/Selectors';
 import type {IconName} from '../../Components/Icon';
 
-const BYTES_PER_MB = 1_000_000;
 const COUNTS_BY_PRIORITY = [
   'pendingCount',
   'overQuotaCount',
@@ -29,13 +29,11 @@ interface SyncStatusDescription {
 }
 
 function describeProgress({phase, completedCount, totalCount}: SyncProgress): SyncStatusDescription {
+  const count = totalCount === null ? completedCount : totalCount - completedCount;
   const message =
     phase === 'uploading'
-      ? i18n.t('sync.uploading', {
-          completedMb: Math.floor(completedCount / BYTES_PER_MB),
-          totalMb: Math.ceil((totalCount ?? 0) / BYTES_PER_MB),
-        })
-      : i18n.t(`sync.${phase}`, {count: totalCount === null ? completedCount : totalCount - completedCount});
+      ? i18n.t('sync.uploading', {size: formatByteLength(count)})
+      : i18n.t(`sync.${phase}`, {count});
   return {icon: 'cloud-sync-outline', message, fraction: totalCount ? completedCount / totalCount : undefined};
 }
 
