@@ -14,7 +14,7 @@ export async function writeLevelsCsv(
   {laeq, lafmax, lceq}: LevelSeries,
   write: (text: string) => Promise<void>,
 ): Promise<void> {
-  await write(formatCsvHeader(['time', 'elapsed_sec', 'laeq_db', 'lafmax_db', 'lceq_db']));
+  await write(formatCsvHeader(['time', 'elapsedSec', 'laeqDb', 'lafmaxDb', 'lceqDb']));
   const formatTenths = (tenths: number) => `${(tenths / 10) | 0}.${tenths % 10}`;
   for (let index = 0; index < laeq.length;) {
     const time = formatIsoTime(startedAt + index * 1000, utcOffsetMinutes);
