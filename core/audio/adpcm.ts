@@ -1,5 +1,8 @@
-/** Predictor (int16), then step index, sample count and peak amplitude (uint16), little-endian. */
-const BLOCK_HEADER_BYTE_LENGTH = 8;
+/** Predictor (int16), then step index, sample count, peak amplitude and level correction (uint16), little-endian. */
+const BLOCK_HEADER_BYTE_LENGTH = 10;
+const CORRECTION_UNIT = 2 ** 14;
+/** 1 dB, which bounds the audible step between blocks. */
+const MAX_CORRECTION = 1.12;
 const CODE_COUNT = 16;
 
 // The two tables of the IMA ADPCM standard.
@@ -29,6 +32,13 @@ export const getBlockSampleCount = (block: Uint8Array): number => block[4] | (bl
 /** The largest absolute decoded sample, available without decoding. */
 export const getBlockPeak = (block: Uint8Array): number => block[6] | (block[7] << 8);
 
+/** The factor that restores a block's energy: above 3 kHz, IMA's quantiser changes a tone by up to 0.8 dB. */
+function computeLevelCorrection(inputEnergy: number, decodedEnergy: number, decodedPeak: number): number {
+  if (decodedEnergy === 0) return 1;
+  const correction = Math.max(1 / MAX_CORRECTION, Math.sqrt(inputEnergy / decodedEnergy));
+  return Math.floor(CORRECTION_UNIT * Math.min(correction, MAX_CORRECTION, 32767 / decodedPeak)) / CORRECTION_UNIT;
+}
+
 /** Returns a function that encodes the next block. A block carries its initial state, so it decodes on its own. */
 export function createAdpcmEncoder() {
   let state = {predictor: 0, stepIndex: 0};
@@ -46,21 +56,29 @@ export function createAdpcmEncoder() {
     let lowCode = 0;
     let maxSample = 0;
     let minSample = 0;
+    let inputEnergy = 0;
+    let decodedEnergy = 0;
     for (let index = 0, length = samples.length; index < length; index += 1) {
-      const quarterSteps = ((samples[index] - predictor) * 4) / steps[stepIndex];
-      let code;
-      if (quarterSteps >= 0) code = quarterSteps < 7 ? quarterSteps | 0 : 7;
-      else code = quarterSteps > -7 ? (8 - quarterSteps) | 0 : 15;
+      const sample = samples[index];
+      const error = sample - predictor;
+      // 1.25 offsets the rounding down in DELTAS, which matters at the few units that a quiet room spans.
+      const quarterSteps = ((error < 0 ? 1.25 - error : 1.25 + error) * 4) / steps[stepIndex];
+      const code = (quarterSteps < 7 ? quarterSteps | 0 : 7) + (error < 0 ? 8 : 0);
       const transition = stepIndex * 16 + code;
       predictor += deltas[transition];
       if (predictor > maxSample) predictor = maxSample = Math.min(predictor, 32767);
       else if (predictor < minSample) predictor = minSample = Math.max(predictor, -32768);
       stepIndex = nextStepIndices[transition];
+      inputEnergy += sample * sample;
+      decodedEnergy += predictor * predictor;
       if (index & 1) codes[index >> 1] = lowCode + code * 16;
       else lowCode = code;
     }
     if (samples.length & 1) codes[codes.length - 1] = lowCode;
-    header.setUint16(6, Math.max(maxSample, -minSample), true);
+    const peak = Math.max(maxSample, -minSample);
+    const correction = computeLevelCorrection(inputEnergy, decodedEnergy, peak);
+    header.setUint16(6, Math.round(peak * correction), true);
+    header.setUint16(8, correction * CORRECTION_UNIT, true);
     state = {predictor, stepIndex};
     return block;
   };
@@ -71,6 +89,7 @@ export function decodeAdpcmBlock(block: Uint8Array): Int16Array {
   const header = new DataView(block.buffer, block.byteOffset);
   let predictor = header.getInt16(0, true);
   let stepIndex = header.getUint16(2, true);
+  const correction = header.getUint16(8, true) / CORRECTION_UNIT;
 
   const [deltas, nextStepIndices] = [DELTAS, NEXT_STEP_INDICES];
   const codes = block.subarray(BLOCK_HEADER_BYTE_LENGTH);
@@ -82,7 +101,8 @@ export function decodeAdpcmBlock(block: Uint8Array): Int16Array {
     if (predictor > 32767) predictor = 32767;
     else if (predictor < -32768) predictor = -32768;
     stepIndex = nextStepIndices[transition];
-    samples[index] = predictor;
+    // The store truncates and wraps at 65536, so this rounds without a call to Math.round.
+    samples[index] = predictor * correction + 65536.5;
   }
   return samples;
 }

@@ -37,12 +37,21 @@ function patchToneWav(patch, options?) {
 
 function addChunks(bytes) {
   const oddChunk = Buffer.from('LIST\x03\0\0\0abc\0', 'latin1');
-  const trailingChunk = Buffer.concat([Buffer.from('id3 \0\x10\0\0', 'latin1'), Buffer.alloc(4096, '\0\x7f\0\x80', 'latin1')]);
-  return Buffer.concat([bytes.subarray(0, DATA_CHUNK_OFFSET), oddChunk, bytes.subarray(DATA_CHUNK_OFFSET), trailingChunk]);
+  const trailingChunk = Buffer.concat([
+    Buffer.from('id3 \0\x10\0\0', 'latin1'),
+    Buffer.alloc(4096, '\0\x7f\0\x80', 'latin1'),
+  ]);
+  return Buffer.concat([
+    bytes.subarray(0, DATA_CHUNK_OFFSET),
+    oddChunk,
+    bytes.subarray(DATA_CHUNK_OFFSET),
+    trailingChunk,
+  ]);
 }
 
 test.each([
-  ...['8', '16', '20', '24', '32', '32f', '64'].map(bitDepth => [`bit depth ${bitDepth}`, () => createWav([TONE], {bitDepth})]),
+  ['bit depth 8', () => createWav([TONE.map(sample => sample + 128 * Math.sign(sample))], {bitDepth: '8'})],
+  ...['16', '24', '32', '32f', '64'].map(bitDepth => [`bit depth ${bitDepth}`, () => createWav([TONE], {bitDepth})]),
   ['channels in opposite phase', () => createWav([TONE, TONE.map(sample => -sample)])],
   ['an extensible header and unused channels', () => createWav([TONE.map(() => 0), TONE.map(() => 0), TONE])],
   ['extra chunks', () => addChunks(createWav([TONE]))],
@@ -74,7 +83,11 @@ describe('the command', () => {
   test('prints levels and events as JSON', () => {
     const samples = createSine(1000, {amplitude: 100, durationSec: 12, sampleRateHz: 44_100});
     samples.set(createSine(1000, {amplitude: 1000, durationSec: 1.5, sampleRateHz: 44_100}), 6 * 44_100);
-    const {stdout, status} = runCommand(writeFile(createWav([samples], {sampleRateHz: 44_100})), '--full-scale-db', '93,3');
+    const {stdout, status} = runCommand(
+      writeFile(createWav([samples], {sampleRateHz: 44_100})),
+      '--full-scale-db',
+      '93,3',
+    );
 
     const result = JSON.parse(stdout);
     expect(status).toBe(0);

@@ -61,7 +61,11 @@ test('concatenated encoded blocks decode to the original levels at any alignment
     const bytes = Uint8Array.of(0, ...encodeSeconds(firstBlock), ...encodeSeconds(secondBlock)).subarray(1);
     const {laeq, lafmax, lceq} = decodeLevelSeries(bytes);
     expect([...firstBlock, ...secondBlock]).toMatchObject(
-      Array.from(laeq, (tenths, index) => ({laeqDb: tenths / 10, lafmaxDb: lafmax[index] / 10, lceqDb: lceq[index] / 10})),
+      Array.from(laeq, (tenths, index) => ({
+        laeqDb: tenths / 10,
+        lafmaxDb: lafmax[index] / 10,
+        lceqDb: lceq[index] / 10,
+      })),
     );
   });
   fc.assert(property, {seed: 2});

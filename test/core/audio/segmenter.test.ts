@@ -37,5 +37,13 @@ test('events mode keeps every margin, plus only gaps inside one segment, at any 
     });
     expect(listRecordedSeconds(eventSeconds, chunkDurationSec)).toEqual(expectedSeconds);
   });
-  fc.assert(property, {seed: 1, numRuns: 30, examples: [[[5, 18], 1], [[19], 1], [[44], 21]]});
+  fc.assert(property, {
+    seed: 1,
+    numRuns: 30,
+    examples: [
+      [[5, 18], 1],
+      [[19], 1],
+      [[44], 21],
+    ],
+  });
 });

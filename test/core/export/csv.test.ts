@@ -33,5 +33,7 @@ test('level rows carry the local time of each second, across midnight', async ()
   const [header, ...rows] = parseCsv(csv);
   expect(header).toEqual(['time', 'elapsedSec', 'laeqDb', 'lafmaxDb', 'lceqDb']);
   expect(rows[63]).toEqual(['2026-03-02T00:00:00-03:30', '63', '40.0', '100.5', '59.9']);
-  expect(rows.map(([time]) => Date.parse(time))).toEqual(Array.from(laeq, (_, index) => startedAt - 600 + index * 1000));
+  expect(rows.map(([time]) => Date.parse(time))).toEqual(
+    Array.from(laeq, (_, index) => startedAt - 600 + index * 1000),
+  );
 });
