@@ -28,7 +28,10 @@ export function AppSlider(props: AppSliderProps) {
   // A `value` that changes during a drag would move the thumb, so the slider keeps the one that the drag began with.
   const [dragOrigin, setDragOrigin] = useState<number | null>(null);
   const activeColour = isDisabled ? palette.inputBorder : palette.link;
-  const changeValue = (nextValue: number) => onChange(Math.min(maximumValue, Math.max(minimumValue, nextValue)));
+  // Accessibility values must be integers, and the library treats a value of 0 as unset, so both count steps.
+  const maxStepIndex = Math.ceil((maximumValue - minimumValue) / step);
+  const stepIndex = Math.round((value - minimumValue) / step);
+  const clampValue = (nextValue: number) => Math.min(maximumValue, Math.max(minimumValue, nextValue));
 
   return (
     <View
@@ -37,13 +40,12 @@ export function AppSlider(props: AppSliderProps) {
       aria-label={props.label}
       aria-disabled={isDisabled}
       aria-valuemin={0}
-      // React Native accepts only integers here, so the range counts steps.
-      aria-valuemax={Math.round((maximumValue - minimumValue) / step)}
-      aria-valuenow={Math.round((value - minimumValue) / step)}
+      aria-valuemax={maxStepIndex}
+      aria-valuenow={stepIndex}
       aria-valuetext={props.valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({nativeEvent: {actionName}}) => {
-        if (!isDisabled) changeValue(value + (actionName === 'increment' ? accessibilityStep : -accessibilityStep));
+        if (!isDisabled) onChange(clampValue(value + (actionName === 'increment' ? 1 : -1) * accessibilityStep));
       }}
     >
       <View aria-hidden>
@@ -51,17 +53,16 @@ export function AppSlider(props: AppSliderProps) {
           tapToSeek
           style={styles.slider}
           disabled={isDisabled}
-          value={dragOrigin ?? value}
-          minimumValue={minimumValue}
-          maximumValue={maximumValue}
-          step={step}
+          value={dragOrigin ?? stepIndex}
+          maximumValue={maxStepIndex}
+          step={1}
           thumbTintColor={activeColour}
           minimumTrackTintColor={activeColour}
           maximumTrackTintColor={palette.inputBorder}
-          onSlidingStart={() => setDragOrigin(value)}
-          onValueChange={draggedValue => dragOrigin !== null && onDrag?.(draggedValue)}
-          onSlidingComplete={finalValue => {
-            changeValue(finalValue);
+          onSlidingStart={() => setDragOrigin(stepIndex)}
+          onValueChange={index => dragOrigin !== null && onDrag?.(clampValue(minimumValue + index * step))}
+          onSlidingComplete={index => {
+            onChange(clampValue(minimumValue + index * step));
             setDragOrigin(null);
             onDrag?.(null);
           }}
