@@ -3,21 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles, createThemedStyles, Spacing} from '../Theme';
-import {formatLevel, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
+import {formatElapsedTime, formatLevel, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
 import {formatTimeRange, formatTimeWithSeconds} from '../Helpers/SessionFormatting';
 import type {MeasuredPeriod} from '../../core/acoustics/nightSummary';
 import {AppText} from './AppText';
 import {LevelChart} from './LevelChart/LevelChart';
 
-/** On a shorter axis, neighbouring ticks would show the same minute. */
-const MIN_MINUTE_AXIS_SEC = 600;
+/** A shorter axis shows elapsed time, since neighbouring ticks would fall in the same minute. */
+const MIN_CLOCK_AXIS_SEC = 600;
 
 interface LevelTimelineProps extends MeasuredPeriod {
   playbackCursorSec?: number | null;
   onPlayFrom?(secondIndex: number): void;
 }
 
-/** A stored measurement on a clock-time axis, with its events and a readout of the touched second. */
+/** A stored measurement with its events and a readout of the touched second. */
 export function LevelTimeline(props: LevelTimelineProps) {
   const {startedAt, utcOffsetMinutes, laeq, lafmax, eventRanges, playbackCursorSec, onPlayFrom} = props;
   const {t} = useTranslation();
@@ -30,10 +30,9 @@ export function LevelTimeline(props: LevelTimelineProps) {
   );
   const formatTimeTick = useCallback(
     (offsetSec: number) =>
-      (durationSec < MIN_MINUTE_AXIS_SEC ? formatTimeWithSeconds : formatTime)(
-        startedAt + offsetSec * 1000,
-        utcOffsetMinutes,
-      ),
+      durationSec < MIN_CLOCK_AXIS_SEC
+        ? formatElapsedTime(offsetSec)
+        : formatTime(startedAt + offsetSec * 1000, utcOffsetMinutes),
     [durationSec, startedAt, utcOffsetMinutes],
   );
   // The cursor follows whichever moved last: the finger or the playback.

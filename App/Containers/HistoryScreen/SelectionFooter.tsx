@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles} from '../../Theme';
+import {MAX_REPORT_SESSION_COUNT} from '../../../core/report/reportDetails';
 import type {HistorySelection} from '../../Stores/History/InitialState';
 import {AppText} from '../../Components/AppText';
 import {LinkButton} from '../../Components/LinkButton';
@@ -17,11 +18,14 @@ interface SelectionFooterProps {
 export function SelectionFooter({selection, onSelectAll, onSelectNone, onConfirm}: SelectionFooterProps) {
   const {t} = useTranslation();
   const sessionCount = selection.sessionIds.length;
+  const isTooLarge = sessionCount > MAX_REPORT_SESSION_COUNT;
   return (
     <>
       <View style={CommonStyles.row}>
-        <AppText variant="small" colour="secondaryText" style={CommonStyles.fill}>
-          {t('history.selectionHint')}
+        <AppText variant="small" colour={isTooLarge ? 'danger' : 'secondaryText'} style={CommonStyles.fill}>
+          {isTooLarge
+            ? t('history.selectionTooLarge', {maxCount: MAX_REPORT_SESSION_COUNT})
+            : t('history.selectionHint')}
         </AppText>
         {sessionCount > 0 && sessionCount === selection.matchCount ? (
           <LinkButton label={t('history.selectNone')} onPress={onSelectNone} />
@@ -31,7 +35,7 @@ export function SelectionFooter({selection, onSelectAll, onSelectNone, onConfirm
       </View>
       <PrimaryButton
         label={t('history.createReportFromSelection', {sessionCount})}
-        isDisabled={sessionCount === 0}
+        isDisabled={sessionCount === 0 || isTooLarge}
         onPress={onConfirm}
       />
     </>

@@ -31,6 +31,7 @@ export function NightOverview({night}: {night: Night}) {
   const {t} = useTranslation();
   const {sessions, events, excludedEvents, leqDb, backgroundDb} = night;
   const [firstSession, lastSession] = [sessions[0], sessions[sessions.length - 1]];
+  const exceededCount = night.limitResults.filter(result => result.status === 'exceeded').length;
   return (
     <>
       <View>
@@ -40,6 +41,11 @@ export function NightOverview({night}: {night: Night}) {
         <AppText role="heading" variant="heading">
           {t('nightSummary.headline', {count: events.length})}
         </AppText>
+        {exceededCount > 0 && (
+          <AppText variant="smallBold" colour="danger">
+            {t('nightSummary.exceeded', {count: exceededCount})}
+          </AppText>
+        )}
       </View>
       <InfoCard>
         {events.length > 0 && <EventTotals night={night} />}

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {usePalette} from '../../Theme';
 import {useStyles} from './SessionDetailScreenStyle';
-import {formatLevelWithUnit} from '../../Helpers/Formatting';
+import {formatDuration, formatLevel, formatLevelWithUnit} from '../../Helpers/Formatting';
 import {formatDay, formatTimeRange, joinDetails} from '../../Helpers/SessionFormatting';
 import type {Session} from '../../Models/Session';
 import {AppText} from '../../Components/AppText';
@@ -28,6 +28,12 @@ export function SessionHeadline({session}: {session: Session}) {
             {t(`bands.${session.band}`)}
           </AppText>
         </View>
+        <AppText variant="small" colour="secondaryText">
+          {t('sessionDetail.averageOver', {
+            duration: formatDuration(session.durationSec),
+            maxLevel: formatLevel(session.maxDb),
+          })}
+        </AppText>
       </View>
       {(endReason === 'interruption' || endReason === 'recovered' || endReason === 'max_duration') && (
         <Banner message={t(`sessionDetail.endReasons.${endReason}`)} />
