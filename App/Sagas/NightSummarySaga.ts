@@ -4,6 +4,7 @@ import {call, put, select, takeLatest} from 'typed-redux-saga';
 import {getExcludedRanges} from '../../core/acoustics/eventLabels';
 import {createNightSummariser} from '../../core/acoustics/nightSummary';
 import {createLimitAssessor} from '../../core/report/limits/limitAssessor';
+import {createTimeSlicer} from '../Helpers/TimeSlicing';
 import {listDiaryEntriesInRange} from '../Services/Storage/DiaryRepository';
 import {listNightSessions} from '../Services/Storage/SessionQueries';
 import {getLevelSeries} from '../Services/Storage/SessionRepository';
@@ -29,7 +30,9 @@ function* loadNight() {
         : [];
     const summariser = createNightSummariser(yield* select(selectEventThresholdDb), diaryEntries);
     const assessor = createLimitAssessor(yield* select(selectLimitProfiles));
+    const yieldIfDue = createTimeSlicer();
     for (const session of sessions) {
+      yield* call(yieldIfDue);
       const series = yield* call(getLevelSeries, database, session.id);
       if (!series) continue;
       summariser.addSession(session, series);

@@ -14,7 +14,7 @@ test('a night sums up its events, gap and limits, and labels and exclusions surv
     {...night, startedAt: Date.parse('2026-03-01T00:30Z'), events: [{...footsteps, startSec: 0}]},
     {...night, startedAt: Date.parse('2026-03-01T01:45Z'), events: [{startSec: 60, durationSec: 30, levelDb: 75}]},
   ]);
-  await page.evaluate(action => void window.preview!.store.dispatch(action), setSelectedProfileIds(['who']));
+  await page.evaluate(action => void window.preview!.store.dispatch(action), setSelectedProfileIds(['who1999']));
   await app.openTab('History');
   await app.pressButton(/^Night of 28 Feb–1 Mar 2026/);
   await expect(app.getText('Noise stood out 2 times')).toBeVisible();

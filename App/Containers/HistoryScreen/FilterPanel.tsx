@@ -1,13 +1,11 @@
-import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles} from '../../Theme';
-import {useStyles} from './HistoryScreenStyle';
 import {formatDate} from '../../Helpers/Formatting';
 import type {SessionFilter} from '../../Services/Storage/SessionQueries';
 import {Banner} from '../../Components/Banner';
-import {DateField} from '../../Components/DateField';
+import {DateRangeFields} from '../../Components/DateRangeFields';
 import {LinkButton} from '../../Components/LinkButton';
 import {ToggleRow} from '../../Components/ToggleRow';
 
@@ -20,22 +18,10 @@ interface FilterPanelProps {
 
 export function FilterPanel({filter, onChange}: FilterPanelProps) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {fromDate, toDate} = filter;
   return (
     <View style={CommonStyles.stack}>
-      <View style={CommonStyles.wrappingRow}>
-        {(['fromDate', 'toDate'] as const).map(field => (
-          <View key={field} style={styles.dateField}>
-            <DateField
-              label={t(`history.${field}`)}
-              placeholder={t('history.anyDate')}
-              value={filter[field] ? moment(filter[field]).toDate() : null}
-              onChange={date => onChange({...filter, [field]: moment(date).format(moment.HTML5_FMT.DATE)})}
-            />
-          </View>
-        ))}
-      </View>
+      <DateRangeFields range={filter} onChange={onChange} />
       {fromDate && toDate && fromDate > toDate ? (
         <Banner
           message={t('history.reversedRange', {

@@ -1,7 +1,6 @@
 import {formatDay, formatNightTitle} from '../../Helpers/SessionFormatting';
+import {getLocalDayNumber} from '../../../core/report/localTime';
 import type {Session} from '../../Models/Session';
-
-const MINUTES_PER_DAY = 1440;
 
 export type HistoryItem = {key: string} & (
   | {type: 'day'; title: string}
@@ -9,8 +8,7 @@ export type HistoryItem = {key: string} & (
   | {type: 'session'; session: Session}
 );
 
-const getGroupKey = ({nightId, startedAt, utcOffsetMinutes}: Session) =>
-  nightId ?? Math.floor((startedAt / 60_000 + utcOffsetMinutes) / MINUTES_PER_DAY);
+const getGroupKey = (session: Session) => session.nightId ?? getLocalDayNumber(session);
 
 function createGroupHeader(sessions: Session[]): HistoryItem {
   const [newestSession] = sessions;

@@ -1,7 +1,5 @@
 import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../../Theme';
 
-const MIN_DATE_FIELD_WIDTH = 132;
-
 export const useStyles = createThemedStyles(palette => ({
   list: {flexGrow: 1, paddingHorizontal: Spacing.md, paddingBottom: Spacing.md},
   listHeader: {gap: Spacing.sm, paddingTop: Spacing.md},
@@ -19,5 +17,4 @@ export const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.brandTint,
   },
   activeToolbarButton: {backgroundColor: palette.brand},
-  dateField: {flexGrow: 1, flexBasis: MIN_DATE_FIELD_WIDTH},
 }));
