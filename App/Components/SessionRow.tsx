@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {CommonStyles, Sizes, usePalette} from '../Theme';
 import {formatDateTime, formatDuration, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
-import {joinDetails} from '../Helpers/SessionFormatting';
+import {getBackupStatus, joinDetails} from '../Helpers/SessionFormatting';
 import type {Session} from '../Models/Session';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -15,16 +15,19 @@ const STATUS_ICONS = {
   tagged: 'tag',
   shared: 'map-marker',
   pending: 'cloud-upload-outline',
+  audioUnsent: 'cloud-upload-outline',
   synced: 'cloud-check-outline',
   error: 'cloud-alert',
 } as const;
 
-function listStatuses({recordingId, reportTag, shared, syncState}: Session) {
+function listStatuses(session: Session) {
+  const {recordingId, reportTag, shared} = session;
+  const backupStatus = getBackupStatus(session);
   const statuses: (keyof typeof STATUS_ICONS)[] = [];
   if (recordingId) statuses.push('hasAudio');
   if (reportTag) statuses.push('tagged');
   if (shared) statuses.push('shared');
-  if (syncState !== 'local') statuses.push(syncState);
+  if (backupStatus) statuses.push(backupStatus);
   return statuses;
 }
 
@@ -41,6 +44,7 @@ export function SessionRow({session, isSelected, onPress, onLongPress}: SessionR
   const palette = usePalette();
   const {id, startedAt, utcOffsetMinutes, band, note} = session;
   const statuses = listStatuses(session);
+  const backupStatus = getBackupStatus(session);
   const duration = formatDuration(session.durationSec);
   const labelParts = [
     formatDateTime(startedAt, utcOffsetMinutes),
@@ -72,6 +76,11 @@ export function SessionRow({session, isSelected, onPress, onLongPress}: SessionR
             colour={status === 'error' ? 'danger' : 'secondaryText'}
           />
         ))}
+        {(backupStatus === 'audioUnsent' || backupStatus === 'error') && (
+          <AppText variant="small" colour="secondaryText">
+            {t(`sessionStatus.${backupStatus}`)}
+          </AppText>
+        )}
       </View>
       {note ? (
         <AppText variant="small" colour="secondaryText" numberOfLines={1}>

@@ -1,5 +1,6 @@
 import {i18n} from '../Localization';
 import type {DiaryEntry} from '../Models/DiaryEntry';
+import type {Session} from '../Models/Session';
 import {formatInstant, formatTime} from './Formatting';
 
 interface LocalInterval {
@@ -30,6 +31,12 @@ export function formatNightTitle(first: LocalInterval, last: LocalInterval): str
   const startDate = formatStart(formatStart('M') === formatEnd('M') ? 'D' : 'D MMM');
   const prefix = formatStart('D') === formatEnd('D') ? '' : `${startDate}–`;
   return i18n.t('history.night', {dates: prefix + formatEnd('D MMM YYYY')});
+}
+
+/** The key of a session's backup state in `sessionStatus`. Null for a guest. */
+export function getBackupStatus({syncState, audioLocalPath, audioRemoteId}: Session) {
+  if (syncState === 'local') return null;
+  return syncState === 'synced' && audioLocalPath && !audioRemoteId ? 'audioUnsent' : syncState;
 }
 
 /** "Footsteps · Bedroom · Woke me up". Empty when nothing is set. */

@@ -11,6 +11,9 @@ export const MIN_EVENT_GAP_SEC = 5;
 const WARM_UP_DURATION_SEC = 30;
 /** This many consecutive seconds a full threshold below the background show that the window held noise. */
 const RESET_DURATION_SEC = 10;
+/** The size of a lasting rise that counts as a new background at once: 2 to 6 dB at the default threshold. */
+const MIN_STEP_DB = 2;
+const MAX_STEP_THRESHOLD_RATIO = 0.6;
 
 /** Offsets from the start of a session. `endSec` is exclusive. */
 export interface SecondRange {
@@ -58,18 +61,20 @@ export function createEventDetector(thresholdDb: number): EventDetector {
   };
 }
 
-/**
- * Noise that is present at the first second has no preceding background. In reversed time it is an ordinary event,
- * so a reversed pass ends with the background that followed it.
- */
-function estimateInitialBackground({laeq, lafmax}: LevelSeries, thresholdDb: number): number {
+/** Runs the detector backwards in time, which gives the background that follows each second. */
+function computeFollowingBackground({laeq, lafmax}: LevelSeries, thresholdDb: number): Int16Array {
   const {addSecond, getBackgroundTenths} = createEventDetector(thresholdDb);
-  for (let index = laeq.length - 1; index >= 0; index--) addSecond(laeq[index], lafmax[index]);
+  const backgroundTenths = new Int16Array(laeq.length);
+  for (let index = laeq.length - 1; index >= 0; index--) {
+    addSecond(laeq[index], lafmax[index]);
+    backgroundTenths[index] = getBackgroundTenths();
+  }
+  return backgroundTenths;
+}
 
-  const warmUpDetector = createEventDetector(thresholdDb);
-  const warmUpDurationSec = Math.min(WARM_UP_DURATION_SEC, laeq.length);
-  for (let index = 0; index < warmUpDurationSec; index++) warmUpDetector.addSecond(laeq[index], lafmax[index]);
-  return Math.min(getBackgroundTenths(), warmUpDetector.getBackgroundTenths());
+function computeWarmUpBackground(laeq: Int16Array): number {
+  const updateBackground = createBackgroundTracker();
+  return laeq.subarray(0, WARM_UP_DURATION_SEC).reduce((_, levelTenths) => updateBackground(levelTenths), 0);
 }
 
 /** `precedingBackgroundTenths` is the final background of the series that this one continues. */
@@ -77,14 +82,29 @@ export function scanSeries(series: LevelSeries, thresholdDb: number, precedingBa
   const {laeq, lafmax} = series;
   const durationSec = laeq.length;
   const {addSecond, getBackgroundTenths} = createEventDetector(thresholdDb);
-  const initialTenths = Math.min(precedingBackgroundTenths, estimateInitialBackground(series, thresholdDb));
+  const followingTenths = computeFollowingBackground(series, thresholdDb);
+  // Noise that is present at the first second has no preceding background, only a following one.
+  const initialTenths = Math.min(precedingBackgroundTenths, computeWarmUpBackground(laeq), followingTenths[0] ?? 0);
   for (let index = 0; index < WARM_UP_DURATION_SEC; index++) addSecond(initialTenths, initialTenths);
+
+  // A trailing LA90 lags a lasting rise by minutes, during which ordinary fluctuation can reach the threshold.
+  function isBackgroundStep(index: number) {
+    const maxStepDb = thresholdDb * MAX_STEP_THRESHOLD_RATIO;
+    const stepDb = (followingTenths[index] - getBackgroundTenths()) / 10;
+    return (
+      stepDb >= MIN_STEP_DB &&
+      stepDb <= maxStepDb &&
+      index < durationSec - WARM_UP_DURATION_SEC &&
+      laeq[index] <= followingTenths[index] + maxStepDb * 10 &&
+      lafmax[index] < followingTenths[index] + thresholdDb * 10
+    );
+  }
 
   const events: NoiseEvent[] = [];
   let event: NoiseEvent | null = null;
   for (let index = 0; index < durationSec; index++) {
     const lafmaxTenths = lafmax[index];
-    if (!addSecond(laeq[index], lafmaxTenths)) continue;
+    if (!addSecond(laeq[index], lafmaxTenths) || isBackgroundStep(index)) continue;
     const maxDb = lafmaxTenths / 10;
     if (event && index - event.endSec < MIN_EVENT_GAP_SEC) {
       event.endSec = index + 1;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {formatOffset, getUtcOffsetMinutes} from '../../Helpers/Formatting';
 import {formatCellCentre} from '../../Helpers/MapFormatting';
+import {getBackupStatus} from '../../Helpers/SessionFormatting';
 import type {Session} from '../../Models/Session';
 import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';
@@ -10,7 +11,8 @@ import {ExplainedRow} from './ExplainedRow';
 
 export function DetailsCard({session}: {session: Session}) {
   const {t} = useTranslation();
-  const {cellId, utcOffsetMinutes, syncState} = session;
+  const {cellId, utcOffsetMinutes} = session;
+  const backupStatus = getBackupStatus(session);
   return (
     <InfoCard title={t('sessionDetail.details')}>
       {cellId ? (
@@ -29,7 +31,7 @@ export function DetailsCard({session}: {session: Session}) {
       {utcOffsetMinutes !== getUtcOffsetMinutes(session.startedAt) && (
         <InfoRow label={t('sessionDetail.timeZone')} value={moment().utcOffset(utcOffsetMinutes).format('[UTC]Z')} />
       )}
-      {syncState !== 'local' && <InfoRow label={t('sessionDetail.backup')} value={t(`sessionStatus.${syncState}`)} />}
+      {backupStatus && <InfoRow label={t('sessionDetail.backup')} value={t(`sessionStatus.${backupStatus}`)} />}
     </InfoCard>
   );
 }

@@ -91,6 +91,18 @@ describe('detectEvents', () => {
     }
   });
 
+  it('ignores a 5 dB step in a strongly fluctuating background, but not a knock just after it', () => {
+    const scene = {durationSec: 3600, jitterDb: 2, backgroundDb: index => (index < 1800 ? 30 : 35)};
+    for (let seed = 1; seed <= 20; seed++) {
+      expect(detectRanges({...scene, seed, sources: createSources([[1810, 1812]], 50)})).toEqual([[1810, 1812]]);
+    }
+  });
+
+  it('keeps the whole of a faint event after which the background is higher', () => {
+    const scene = {durationSec: 3600, backgroundDb: index => (index < 1800 ? 28 : 31)};
+    expect(detectRanges({...scene, sources: createSources([[600, 1800]], 39)})).toEqual([[600, 1800]]);
+  });
+
   it('finds at least 95% of events 15 dB above a drifting background within 2 s, and nothing else', () => {
     let sourceCount = 0;
     let matchCount = 0;
