@@ -36,7 +36,7 @@ function encodeChecksumAndSizes({name, crc32, compressedByteLength, byteLength}:
     throw new RangeError(`Entry ${name} must be under 4 GiB, received ${byteLength} bytes`);
   }
   return encodeRecord([
-    [4, crc32 >>> 0],
+    [4, crc32],
     [4, compressedByteLength],
     [4, byteLength],
   ]);

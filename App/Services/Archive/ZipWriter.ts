@@ -1,7 +1,8 @@
-import {strToU8, ZipDeflate, ZipPassThrough} from 'fflate';
+import {Deflate, strToU8} from 'fflate';
 
 import type {Services} from '..';
 import {encodeRecord} from '../../../core/binaryRecord';
+import {updateCrc32} from '../../../core/export/crc32';
 import {
   encodeCentralHeader,
   encodeDataDescriptor,
@@ -58,15 +59,10 @@ export function createZipWriter(
   const isFlushDue = () =>
     offset - flushedOffset >= MAX_BUFFERED_BYTE_LENGTH || Date.now() - flushedAt >= MAX_FLUSH_INTERVAL_MS;
 
-  function createEntryStream(name: string) {
-    const isStored = INCOMPRESSIBLE_NAME_PATTERN.test(name);
-    const stream = isStored ? new ZipPassThrough(name) : new ZipDeflate(name, {level: 1});
-    stream.ondata = (error, bytes, isFinal) => {
-      if (error) throw error;
-      (isStored ? frameStoredBlocks(bytes, isFinal) : [bytes]).forEach(bufferBytes);
-    };
-    return stream;
-  }
+  const createCompressor = (name: string): Pick<Deflate, 'push'> =>
+    INCOMPRESSIBLE_NAME_PATTERN.test(name)
+      ? {push: (bytes, isFinal = false) => frameStoredBlocks(bytes, isFinal).forEach(bufferBytes)}
+      : new Deflate({level: 1}, bufferBytes);
 
   return {
     async addEntry(name, content) {
@@ -77,21 +73,24 @@ export function createZipWriter(
       entriesByName.set(name, entry);
       bufferBytes(encodeLocalHeader(entry));
       const dataOffset = offset;
-      const stream = createEntryStream(name);
+      const compressor = createCompressor(name);
       const hash = crypto.createSha256();
 
       const writeChunk: WriteChunk = async chunk => {
         const bytes = typeof chunk === 'string' ? strToU8(chunk) : chunk;
         hash.update(bytes);
+        entry.byteLength += bytes.length;
         for (let sliceOffset = 0; sliceOffset < bytes.length; sliceOffset += SLICE_BYTE_LENGTH) {
-          stream.push(bytes.subarray(sliceOffset, sliceOffset + SLICE_BYTE_LENGTH));
+          const slice = bytes.subarray(sliceOffset, sliceOffset + SLICE_BYTE_LENGTH);
+          entry.crc32 = updateCrc32(entry.crc32, slice);
+          compressor.push(slice);
           if (isFlushDue()) await flushBuffer();
         }
       };
       await (typeof content === 'function' ? content(writeChunk) : writeChunk(content));
 
-      stream.push(new Uint8Array(0), true);
-      Object.assign(entry, {crc32: stream.crc, compressedByteLength: offset - dataOffset, byteLength: stream.size});
+      compressor.push(new Uint8Array(0), true);
+      entry.compressedByteLength = offset - dataOffset;
       bufferBytes(encodeDataDescriptor(entry));
       return hash.digestHex();
     },

@@ -7,7 +7,7 @@ const ENTRY = {
   name: 'a.wav',
   modifiedAt: new Date(),
   headerOffset: 0,
-  crc32: -1,
+  crc32: 0,
   compressedByteLength: 5,
   byteLength: 0,
 };
