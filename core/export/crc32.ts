@@ -19,6 +19,7 @@ export function updateCrc32(crc32: number, bytes: Uint8Array): number {
     crc ^= words[index];
     crc = table3[crc & 255] ^ table2[(crc >> 8) & 255] ^ table1[(crc >> 16) & 255] ^ table0[crc >>> 24];
   }
-  for (let index = words.byteLength; index < bytes.length; index++) crc = table0[(crc ^ bytes[index]) & 255] ^ (crc >>> 8);
+  for (let index = words.byteLength; index < bytes.length; index++)
+    crc = table0[(crc ^ bytes[index]) & 255] ^ (crc >>> 8);
   return ~crc >>> 0;
 }
