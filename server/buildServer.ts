@@ -12,6 +12,7 @@ import {registerAudioRoutes} from './audio/routes';
 import {registerAuthRoutes} from './auth/routes';
 import {registerCommunityRoutes} from './community/routes';
 import type {Server, ServerContext} from './context';
+import {scheduleExpiredRowPurge} from './database/expiry';
 import {handleError} from './errorHandler';
 import {ApiError} from './errors';
 import {createLoggerOptions, type LogStream} from './logging';
@@ -78,5 +79,6 @@ export async function buildServer({logStream, ...context}: ServerContext & {logS
   registerMapRoutes(app, context);
   registerCommunityRoutes(app, context);
   registerModerationRoutes(app, context);
+  scheduleExpiredRowPurge(app, database);
   return app;
 }

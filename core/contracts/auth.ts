@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {IDENTITY_PROVIDERS, ROLES} from './enums';
 import {createTokenSchema, sha256HexSchema} from './primitives';
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   hashedUserId: sha256HexSchema,
   provider: z.enum(IDENTITY_PROVIDERS),
   role: z.enum(ROLES),

@@ -9,6 +9,7 @@ export const STATUS_BY_ERROR_CODE = {
   not_found: 404,
   duplicate_report: 409,
   point_withdrawn: 409,
+  stale_request: 409,
   payload_too_large: 413,
   quota_exceeded: 413,
   unsupported_media_type: 415,
@@ -24,7 +25,6 @@ export const errorResponseSchema = z.object({
   code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 const MAX_ISSUE_LENGTH = 200;

@@ -37,7 +37,7 @@ export const syncChangeSchema = z.discriminatedUnion('entityType', [
 export type SyncChange = z.infer<typeof syncChangeSchema>;
 
 /** The server's version of an entity. `receivedAt` is the server time of its first upload. */
-export const syncRecordSchema = z.discriminatedUnion('entityType', [
+const syncRecordSchema = z.discriminatedUnion('entityType', [
   z.object({...sessionFields, receivedAt: unixTimeMsSchema, audioRemoteId: uuidSchema.nullable()}),
   z.object({...diaryEntryFields, receivedAt: unixTimeMsSchema}),
 ]);
@@ -55,6 +55,10 @@ const changeEnvelopeSchema = z.strictObject({
 export const syncRequestSchema = z.strictObject({
   cursor: z.int().min(0).nullable().describe('The cursor of the previous response; 0 or null at first'),
   changes: z.array(changeEnvelopeSchema).max(MAX_SYNC_CHANGE_COUNT),
+  sender: z
+    .strictObject({id: uuidSchema, sequenceNumber: z.int().min(0)})
+    .optional()
+    .describe("A push is refused after one with the same sender's ID and a higher sequenceNumber"),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

@@ -14,7 +14,6 @@ import {type AccountRow, formatAccount, upsertAccount} from '../account/queries'
 import type {Server, ServerContext} from '../context';
 import {ApiError} from '../errors';
 import {createAccessToken} from './accessTokens';
-import {scheduleCredentialPurge} from './expiry';
 import type {IdentityCredential} from './identity';
 import {consumeNonce, issueNonce} from './nonces';
 import {issueRefreshToken, revokeTokenFamily, rotateRefreshToken} from './refreshTokens';
@@ -84,6 +83,4 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
       return reply.status(204).send();
     },
   );
-
-  scheduleCredentialPurge(app, database);
 }

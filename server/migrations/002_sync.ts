@@ -34,6 +34,14 @@ export async function up(database: Database): Promise<void> {
       PRIMARY KEY (account_id, mutation_id, record_id)
     );
 
+    CREATE TABLE sync_senders (
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      id uuid NOT NULL,
+      sequence_number bigint NOT NULL,
+      expires_at timestamptz NOT NULL,
+      PRIMARY KEY (account_id, id)
+    );
+
     CREATE TABLE audio_uploads (
       account_id uuid NOT NULL,
       id uuid NOT NULL,

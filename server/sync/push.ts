@@ -10,6 +10,7 @@ import {
 } from '../../core/sync/mergeChanges';
 import {lockAccount} from '../account/queries';
 import type {Database} from '../database/connection';
+import {ApiError} from '../errors';
 import {withdrawMapPoints} from '../map/accountData';
 import {convertRecordToRow, convertRowToRecord, type RecordStore, selectRecordRows} from './recordRows';
 
@@ -25,6 +26,24 @@ export async function allocateRevisions(transaction: Database, accountId: string
     .returning('revision')
     .executeTakeFirstOrThrow();
   return revision;
+}
+
+/** Future stamps are clamped to their arrival time, so a delayed request would otherwise beat its own successor. */
+async function advanceSender({database, accountId}: RecordStore, sender: NonNullable<SyncRequest['sender']>) {
+  const values = {sequence_number: sender.sequenceNumber, expires_at: sql<Date>`now() + interval '1 day'`};
+  await database
+    .insertInto('sync_senders')
+    .values({account_id: accountId, id: sender.id, ...values})
+    .onConflict(conflict =>
+      conflict
+        .columns(['account_id', 'id'])
+        .doUpdateSet(values)
+        .where('sync_senders.sequence_number', '<=', sender.sequenceNumber),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () => new ApiError('stale_request', 'body.sender.sequenceNumber: a later push has arrived'),
+    );
 }
 
 async function loadStoredState(store: RecordStore, changes: SyncChange[]): Promise<StoredState> {
@@ -93,13 +112,14 @@ async function saveMutations({database, accountId}: RecordStore, {newMutations}:
 /** Uses a constant number of statements, whatever the number of changes. Returns the account's new revision. */
 export function pushChanges(
   store: RecordStore,
-  changes: SyncRequest['changes'],
+  {changes, sender}: SyncRequest,
 ): Promise<{results: SyncResult[]; revision: number}> {
   const parsedChanges = parseChanges(changes);
   const validChanges = parsedChanges.filter((change): change is SyncChange => !isRejection(change));
   return store.database.transaction().execute(async transaction => {
     const transactionStore = {...store, database: transaction};
     const {revision} = await lockAccount(transaction, store.accountId);
+    if (sender) await advanceSender(transactionStore, sender);
     const outcome = mergeChanges(parsedChanges, await loadStoredState(transactionStore, validChanges), Date.now());
     const {results, writtenRecords, newMutations, displacedMapPointIds} = outcome;
     if (writtenRecords.length > 0) await saveRecords(transactionStore, outcome);

@@ -21,7 +21,7 @@ export function registerSyncRoutes(app: Server, {database, config}: ServerContex
       const {cursor, changes} = request.body;
       const store = {database, accountId: member.id, wrappingKey: config.wrappingKey};
       const {results, revision} =
-        changes.length > 0 ? await pushChanges(store, changes) : {results: [], revision: member.revision};
+        changes.length > 0 ? await pushChanges(store, request.body) : {results: [], revision: member.revision};
       const page = await pullChanges(store, {
         // A cursor is ahead of its account only after a restore from a backup.
         afterRevision: cursor !== null && cursor <= member.revision ? cursor : 0,

@@ -19,6 +19,7 @@ export interface SyncTables {
     recording_id: GeneratedAlways<string | null>;
   };
   sync_mutations: {account_id: string; mutation_id: string; record_id: string; status: 'applied' | 'superseded'};
+  sync_senders: {account_id: string; id: string; sequence_number: number; expires_at: Date};
   audio_uploads: {
     account_id: string;
     id: string;

@@ -19,6 +19,7 @@ export class FakeAccount {
   readonly profile: Account;
   private readonly entities = new Map<string, StoredEntity>();
   private readonly mutations: Mutation[] = [];
+  private readonly sequenceNumbers = new Map<string, number>();
   private revision = 0;
 
   constructor(provider: IdentityProvider, now: number) {
@@ -31,7 +32,12 @@ export class FakeAccount {
     return [...this.entities.values()].map(attachSamples);
   }
 
-  syncChanges({cursor, changes}: SyncRequest, now: number, pageSize: number): SyncResponse {
+  syncChanges({cursor, changes, sender}: SyncRequest, now: number, pageSize: number): SyncResponse {
+    if (sender && changes.length > 0) {
+      const isStale = sender.sequenceNumber < (this.sequenceNumbers.get(sender.id) ?? 0);
+      if (isStale) throw new ApiError('stale_request', 'body.sender.sequenceNumber: is stale');
+      this.sequenceNumbers.set(sender.id, sender.sequenceNumber);
+    }
     const afterRevision = cursor !== null && cursor <= this.revision ? cursor : 0;
     const records = [...this.entities.values()].map(({record}) => record);
     const outcome = mergeChanges(parseChanges(changes), {records, mutations: this.mutations}, now);

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {MAX_SYNC_CHANGE_COUNT, syncResponseSchema} from '../../../core/contracts/sync';
 import {
   createDiaryChange,
@@ -48,6 +50,21 @@ export function defineSyncContract({signIn}) {
 
     const repeatResponse = await postSync(device, [session], cursor);
     expect(repeatResponse).toMatchObject({results: [{status: 'applied', current: edit}], cursor});
+  });
+
+  test("refuses a delayed push from a fast clock after the same sender's later one", async () => {
+    const session = {...createSessionChange(), updatedAt: Date.now() + YEAR_MS};
+    const delayedEdit = createNextChange(session, {note: 'first'});
+    const laterEdit = createNextChange(delayedEdit, {note: 'second'});
+    const senderId = randomUUID();
+    const pushAsSender = (id, sequenceNumber, changes) =>
+      device.request('POST', '/sync', {body: {cursor: 0, changes, sender: {id, sequenceNumber}}});
+
+    await pushAsSender(senderId, 2, [session, laterEdit]);
+    expect(await pushAsSender(senderId, 1, [delayedEdit])).toMatchObject({status: 409, body: {code: 'stale_request'}});
+    expect((await pushAsSender(senderId, 2, [laterEdit])).status).toBe(200);
+    expect((await pushAsSender(randomUUID(), 0, [laterEdit])).status).toBe(200);
+    expect(await pullAllRecords(device)).toMatchObject([{data: {note: 'second'}}]);
   });
 
   test('keeps measured values, samples and receivedAt from the first upload', async () => {

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 
 import {decodeJwt, SignJWT} from 'jose';
 
-import {purgeExpiredCredentials} from '../../../server/auth/expiry';
+import {purgeExpiredRows} from '../../../server/database/expiry';
 import {dumpTables} from '../support/databaseContents';
 import {createHttpClient} from '../support/httpClient';
 import {createTestAccount, createTestServer} from '../support/testServer';
@@ -55,7 +55,7 @@ describe('access and refresh tokens', () => {
     }
 
     const activeAccount = await createTestAccount(server);
-    await purgeExpiredCredentials(server.database);
+    await purgeExpiredRows(server.database);
     expect(await dumpTables(server.database)).toMatchObject({
       auth_nonces: [],
       deleted_account_tokens: [],

@@ -47,7 +47,8 @@ async function populateAccount(account, otherMember, otherPostId) {
 
   const {session} = await uploadRecordedSession(account, 100, {note: 'Flat 302', shared: true, mapPointId});
   const {recording, audio} = createRecording(AUDIO_PART_BYTE_LENGTH + 1);
-  await postSync(account, [createDiaryChange(session.id), createSessionChange({recording})]);
+  const changes = [createDiaryChange(session.id), createSessionChange({recording})];
+  await fetchBody(account, 'POST', '/sync', {cursor: 0, changes, sender: {id: randomUUID(), sequenceNumber: 0}});
   await putAudioPart(account, recording.id, audio, 0);
   await fetchBody(account, 'PUT', '/push-token', {token: randomUUID()});
 

@@ -59,6 +59,7 @@ async function createExamples(account, path) {
     token: 'push-token',
     cursor: 0,
     changes: [createSessionChange()],
+    sender: {id: randomUUID(), sequenceNumber: Number.MAX_SAFE_INTEGER},
     bbox: '126.9,37.5,127,37.6',
   };
 }
@@ -97,9 +98,8 @@ async function listOperationFaults(method, pathTemplate, operation) {
   const schemas = getInputSchemas(operation);
   const validInput = operation.requestBody ? {body: Buffer.alloc(10)} : {};
   for (const [location, {properties, required = Object.keys(properties)}] of Object.entries(schemas)) {
-    validInput[location] = Object.fromEntries(
-      required.map(name => [name, examples[name] ?? properties[name].enum?.[0]]),
-    );
+    const names = Object.keys(properties).filter(name => required.includes(name) || properties[name].type === 'object');
+    validInput[location] = Object.fromEntries(names.map(name => [name, examples[name] ?? properties[name].enum?.[0]]));
   }
   async function sendInput(input) {
     const needsNonce = input.body?.nonce === examples.nonce;
