@@ -44,13 +44,14 @@ export default defineConfig(({mode}) => ({
     rolldownOptions: {moduleTypes, resolve: {extensions}, plugins: [imageRequirePlugin]},
   },
   worker: {format: 'es'},
-  server: {host: '127.0.0.1', strictPort: true, cors: false},
+  server: {host: '127.0.0.1', strictPort: true, cors: false, warmup: {clientFiles: ['appEntry.tsx']}},
   build: {
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes,
+      checks: {bundlerTimings: false},
       input: ['index.html', 'app.html'].map(name => join(import.meta.dirname, 'preview', name)),
     },
   },

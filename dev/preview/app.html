@@ -6,9 +6,10 @@
     <meta name="color-scheme" content="light dark" />
     <title>NoiseDocket</title>
     <link rel="icon" href="./favicon.svg" />
+    <link rel="stylesheet" href="./base.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="launch-screen">Starting NoiseDocket…</p></div>
     <script type="module" src="./appEntry.tsx"></script>
   </body>
 </html>

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {createRoot} from 'react-dom/client';
 
-import './base.css';
 import {createApp} from '../../App/App';
 import {StatusView} from '../../App/Components/StatusView';
 import {SimulatedPhone} from './components/SimulatedPhone';
@@ -10,6 +9,7 @@ import {simulation, watchMicrophonePresence} from './deviceState';
 import {createPreviewControls} from './previewControls';
 
 const TAB_LOCK_NAME = 'preview:tab';
+const CLEAR_MEASURES_INTERVAL_MS = 10_000;
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 const renderScreen = (screen: ReactNode) => root.render(<SimulatedPhone>{screen}</SimulatedPhone>);
@@ -24,6 +24,9 @@ async function runApp(): Promise<never> {
   renderScreen(<App />);
   return new Promise(() => undefined);
 }
+
+// React's development build records a measure per render, which would fill the memory during a long measurement.
+setInterval(() => performance.clearMeasures(), CLEAR_MEASURES_INTERVAL_MS);
 
 // One tab at a time can open the database files.
 void navigator.locks.request(TAB_LOCK_NAME, {ifAvailable: true}, lock => {

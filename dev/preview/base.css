@@ -20,3 +20,11 @@ body,
   height: 100%;
   margin: 0;
 }
+
+.launch-screen {
+  display: grid;
+  place-items: center;
+  height: 100%;
+  margin: 0;
+  font: 18px sans-serif;
+}

@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>NoiseDocket preview</title>
     <link rel="icon" href="./favicon.svg" />
+    <link rel="stylesheet" href="./base.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -7,10 +7,11 @@ import type {createBrowserServices} from './createBrowserServices';
 import {simulation} from './deviceState';
 import {fastForwardSound, isCapturing, simulateCall} from './services/browserAudioCapture';
 import {loadSoundFile} from './services/simulatedCapture';
+import {clearKeystore} from './storage/browserKeystore';
 
 /** What the control panel and the end-to-end tests can do to the running app. */
 export function createPreviewControls(
-  {store, dependencies}: ReturnType<typeof createApp>,
+  {store, dependencies, rootTask}: ReturnType<typeof createApp>,
   services: ReturnType<typeof createBrowserServices>,
 ) {
   const getStorage = () => dependencies.scopeManager.openScope(selectAccountScope(store.getState()));
@@ -28,6 +29,18 @@ export function createPreviewControls(
     return seedSessions(createSampleHistory(Date.now()));
   }
 
+  /** The caller reloads the page. */
+  async function eraseAppData() {
+    const {fileSystem, scopeManager, audioCapture} = dependencies;
+    (await rootTask).cancel();
+    await audioCapture.stop();
+    for (const accountScope of await fileSystem.listDirectory(`${fileSystem.documentDirectory}/scopes`)) {
+      await scopeManager.wipeScope(accountScope);
+    }
+    await clearKeystore();
+    localStorage.clear();
+  }
+
   return {
     store,
     navigation: dependencies.navigation,
@@ -36,6 +49,7 @@ export function createPreviewControls(
     getStorage,
     seedSessions,
     loadSampleHistory,
+    eraseAppData,
     loadSoundFile,
     isCapturing,
     fastForwardSound,

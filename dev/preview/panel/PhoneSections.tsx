@@ -21,12 +21,24 @@ export function DataSection({getControls}: SectionProps) {
     return `Added ${sessions.length} measurements to History.`;
   }
 
+  async function resetApp() {
+    if (!window.confirm('Delete every measurement and setting that the app has stored in this browser?')) return '';
+    await getControls().eraseAppData();
+    window.location.reload();
+    return 'Restarting…';
+  }
+
   return (
-    <Section title="Sample history" status={status}>
-      <p>Three weeks below a noisy neighbour: nights, recordings and diary entries to make a report from.</p>
-      <button className="primary" disabled={isRunning} onClick={() => runCommand(loadHistory)}>
-        Load sample history
-      </button>
+    <Section title="Data" status={status}>
+      <p>The sample is three weeks below a noisy neighbour: nights, recordings and a diary to make a report from.</p>
+      <div className="actions">
+        <button className="primary" disabled={isRunning} onClick={() => runCommand(loadHistory)}>
+          Load sample history
+        </button>
+        <button disabled={isRunning} onClick={() => runCommand(resetApp)}>
+          Reset the app
+        </button>
+      </div>
     </Section>
   );
 }

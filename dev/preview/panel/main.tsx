@@ -1,7 +1,5 @@
 import {createRoot} from 'react-dom/client';
 
-import '../base.css';
-import './panel.css';
 import {DarkPalette, LightPalette} from '../../../App/Theme/Palette';
 import {watchMicrophonePresence} from '../deviceState';
 import {PreviewPage} from './PreviewPage';

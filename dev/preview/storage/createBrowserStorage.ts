@@ -1,15 +1,16 @@
-import {wrap} from 'comlink';
+import {transfer, wrap} from 'comlink';
 
 import type {Services} from '../../../App/Services';
 import type {DatabaseLocation} from '../../../App/Services/DatabaseDriver';
 import {simulation} from '../deviceState';
+import {browserKeystore} from './browserKeystore';
+import {fileOperations} from './opfsFiles';
 import type {StorageOperations} from './storageWorker';
 
 const SIMULATED_FREE_BYTES = {low: 150e6, full: 0};
 const GROWING_STATEMENT = /^\s*(INSERT|UPDATE|REPLACE)\b/i;
 
 const getDatabasePath = ({directory, name}: DatabaseLocation) => `${directory}/${name}`;
-const getSecretKey = (name: string) => `keystore:${name}`;
 
 /** A file has one writer at a time and cannot be read meanwhile, so operations run in call order. */
 const runExclusively = async <Result>(operation: () => Promise<Result>): Promise<Result> =>
@@ -20,13 +21,20 @@ async function requireFreeSpace<Result>(write: () => Promise<Result>): Promise<R
   return write();
 }
 
-/** Files and encrypted SQLite in the origin private file system, through a worker. */
+/** Files and encrypted SQLite in the origin private file system. Only a worker can write in place. */
 export function createBrowserStorage(): Pick<
   Services,
   'databaseDriver' | 'fileSystem' | 'keystore' | 'keyValueStorage'
 > {
   const worker = wrap<StorageOperations>(new Worker(new URL('./storageWorker.ts', import.meta.url), {type: 'module'}));
   const runFileWrite = (write: () => Promise<void>) => requireFreeSpace(() => runExclusively(write));
+
+  function writeInWorker(path: string, bytes: Uint8Array, isAppend: boolean) {
+    // Posting a view would copy the whole buffer behind it.
+    const copy = bytes.slice();
+    return runFileWrite(() => worker.writeFile(path, transfer(copy, [copy.buffer]), isAppend));
+  }
+
   return {
     databaseDriver: {
       async openDatabase(location, keyHex) {
@@ -47,15 +55,17 @@ export function createBrowserStorage(): Pick<
     fileSystem: {
       documentDirectory: '/documents',
       cacheDirectory: '/cache',
-      createDirectory: path => runExclusively(() => worker.createDirectory(path)),
-      listDirectory: path => runExclusively(() => worker.listDirectory(path)),
-      getFileSize: path => runExclusively(async () => worker.getFileSize(path)),
-      readBytes: (path, offset, byteLength) => runExclusively(() => worker.readBytes(path, offset, byteLength)),
-      writeBytes: (path, bytes) => runFileWrite(() => worker.writeBytes(path, bytes)),
-      appendBytes: (path, bytes) => runFileWrite(() => worker.appendBytes(path, bytes)),
-      moveFile: (sourcePath, destinationPath) => runExclusively(() => worker.moveFile(sourcePath, destinationPath)),
-      copyFile: (sourcePath, destinationPath) => runFileWrite(() => worker.copyFile(sourcePath, destinationPath)),
-      removePath: path => runExclusively(() => worker.removePath(path)),
+      createDirectory: path => runExclusively(() => fileOperations.createDirectory(path)),
+      listDirectory: path => runExclusively(() => fileOperations.listDirectory(path)),
+      getFileSize: path => runExclusively(() => fileOperations.getFileSize(path)),
+      readBytes: (path, offset, byteLength) => runExclusively(() => fileOperations.readBytes(path, offset, byteLength)),
+      writeBytes: (path, bytes) => writeInWorker(path, bytes, false),
+      appendBytes: (path, bytes) => writeInWorker(path, bytes, true),
+      moveFile: (sourcePath, destinationPath) =>
+        runExclusively(() => fileOperations.moveFile(sourcePath, destinationPath)),
+      copyFile: (sourcePath, destinationPath) =>
+        runFileWrite(() => fileOperations.copyFile(sourcePath, destinationPath)),
+      removePath: path => runExclusively(() => fileOperations.removePath(path)),
       async getFreeBytes() {
         const {storage} = simulation.getValue();
         if (storage !== 'normal') return SIMULATED_FREE_BYTES[storage];
@@ -64,12 +74,7 @@ export function createBrowserStorage(): Pick<
       },
     },
 
-    // A browser has no keystore: these secrets are only as private as the browser profile.
-    keystore: {
-      getSecret: async name => localStorage.getItem(getSecretKey(name)),
-      setSecret: async (name, value) => localStorage.setItem(getSecretKey(name), value),
-      removeSecret: async name => localStorage.removeItem(getSecretKey(name)),
-    },
+    keystore: browserKeystore,
 
     keyValueStorage: {
       getItem: async key => localStorage.getItem(key),

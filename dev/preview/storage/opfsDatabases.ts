@@ -3,7 +3,7 @@ import {proxy} from 'comlink';
 
 import type {SqlValue} from '../../../App/Services/DatabaseDriver';
 import {applyDatabaseKey, executeSql} from '../../standIns/sqlite';
-import {fileOperations} from './opfsFiles';
+import {getDirectoryHandle} from './opfsFiles';
 
 const POOL_NAME = 'opfs-sahpool';
 const POOL_DIRECTORY = 'databases';
@@ -39,8 +39,7 @@ async function createPool() {
   // The only warning at start-up concerns another VFS, which needs cross-origin isolation. Errors are also thrown.
   Object.assign(globalThis, {sqlite3ApiConfig: {warn: () => undefined}});
   const sqlite = await initialiseSqlite();
-  await fileOperations.createDirectory(POOL_DIRECTORY);
-  await waitUntilReleased(await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL_DIRECTORY));
+  await waitUntilReleased(await getDirectoryHandle([POOL_DIRECTORY], true));
   const pool = await sqlite.installOpfsSAHPoolVfs({name: POOL_NAME, directory: POOL_DIRECTORY});
   (sqlite.capi as unknown as CipherApi).sqlite3mc_vfs_create(POOL_NAME, 0);
   return {sqlite, pool};
@@ -55,6 +54,8 @@ export const databaseOperations = {
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
     const database = new sqlite.oo1.DB(path, 'c', `multipleciphers-${POOL_NAME}`);
     try {
+      // Each page is a separate call to the browser, so large pages are faster.
+      database.exec('PRAGMA page_size = 16384');
       // Without shared memory, a write-ahead log needs this mode before the first read.
       database.exec('PRAGMA locking_mode = EXCLUSIVE');
       const isEncrypted = applyDatabaseKey(database, keyHex);

@@ -17,7 +17,7 @@ interface SyncAccessHandle {
 
 const splitPath = (path: string) => path.split('/').filter(Boolean);
 
-async function getDirectoryHandle(names: string[], create = false) {
+export async function getDirectoryHandle(names: string[], create = false) {
   let directory = await navigator.storage.getDirectory();
   for (const name of names) directory = await directory.getDirectoryHandle(name, {create});
   return directory;
@@ -39,7 +39,7 @@ function ignoreNotFound(error: unknown): null {
 }
 
 /** An access handle writes in place; a writable stream would copy the whole file on every append. */
-async function writeFile(path: string, bytes: Uint8Array, isAppend: boolean) {
+export async function writeFile(path: string, bytes: Uint8Array, isAppend: boolean) {
   const accessHandle = await (await getFileHandle(path, true)).createSyncAccessHandle();
   try {
     if (!isAppend) accessHandle.truncate(0);
@@ -67,8 +67,6 @@ export const fileOperations = {
   async readBytes(path, offset, byteLength) {
     return new Uint8Array(await (await getFile(path)).slice(offset, offset + byteLength).arrayBuffer());
   },
-  writeBytes: (path, bytes) => writeFile(path, bytes, false),
-  appendBytes: (path, bytes) => writeFile(path, bytes, true),
   async moveFile(sourcePath, destinationPath) {
     const {parent, name} = await resolveParent(destinationPath);
     await (await getFileHandle(sourcePath)).move(parent, name);

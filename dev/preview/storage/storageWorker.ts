@@ -1,9 +1,9 @@
 import {expose} from 'comlink';
 
 import {databaseOperations} from './opfsDatabases';
-import {fileOperations} from './opfsFiles';
+import {writeFile} from './opfsFiles';
 
-const operations = {...fileOperations, ...databaseOperations};
+const operations = {writeFile, ...databaseOperations};
 
 export type StorageOperations = typeof operations;
 
