@@ -55,6 +55,12 @@ export async function buildServer({logStream, ...context}: ServerContext & {logS
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  // close() ends only the keep-alive connections that are idle when it is called.
+  app.addHook('preClose', async () => {
+    if (!app.server.listening) return;
+    const timer = setInterval(() => app.server.closeIdleConnections(), 100);
+    app.server.once('close', () => clearInterval(timer));
+  });
   registerValidation(app);
   await app.register(helmet);
   await app.register(compress, COMPRESSION_OPTIONS);

@@ -65,8 +65,6 @@ runCommand(async () => {
   }
   closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger: app.log}, async ({err}) => {
     if (err) app.log.error({err}, 'uncaught error');
-    // close() ends only the keep-alive connections that are idle when it is called.
-    setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
     await database.destroy();
   });

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
 import {parseServerConfig} from '../../server/config';
-import {POST_INPUT} from './support/contentFixtures';
+import {POST_INPUT} from './support/communityFixtures';
 import {createTestAccount, createTestServer, TEST_ENVIRONMENT} from './support/testServer';
 
 const logLines = [];

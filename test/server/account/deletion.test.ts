@@ -4,7 +4,8 @@ import {sql} from 'kysely';
 
 import {AUDIO_PART_BYTE_LENGTH} from '../../../core/contracts/audio';
 import {waitForRollUps} from '../map/mapFixtures';
-import {createMapPointInput, POST_INPUT} from '../support/contentFixtures';
+import {POST_INPUT} from '../support/communityFixtures';
+import {createMapPointInput} from '../support/contentFixtures';
 import {dumpTables, findTablesContaining} from '../support/databaseContents';
 import {fetchBody} from '../support/httpClient';
 import {
