@@ -53,7 +53,10 @@ export function useSyncStatus(): SyncStatusDescription {
     i18n.t(`sync.${name}`, {count: counts[name]}),
   );
   const cause = isOnline ? (errorMessage ?? undefined) : i18n.t('sync.offline');
-  if (facts.length === 0 && !cause) return {icon: 'cloud-check-outline', message: i18n.t('sync.synced')};
+  if (facts.length === 0 && !cause) {
+    if (summary.lastSyncedAt === null) return {icon: 'cloud-sync-outline', message: i18n.t('sync.checking')};
+    return {icon: 'cloud-check-outline', message: i18n.t('sync.synced')};
+  }
 
   const [message = i18n.t('sync.paused'), ...details] = facts;
   if (summary.overQuotaCount > 0) details.push(i18n.t('sync.overQuotaAdvice'));

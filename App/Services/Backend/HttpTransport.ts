@@ -4,6 +4,7 @@ import {strFromU8} from 'fflate';
 import {BackendError, getErrorKind} from './BackendError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 export interface BackendRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -28,7 +29,7 @@ function encodeBody(body: object | undefined) {
   if (!ArrayBuffer.isView(body)) return {data: body, contentType: 'application/json'};
   // axios would send the view's whole buffer.
   const data = body.buffer.slice(body.byteOffset, body.byteOffset + body.byteLength);
-  return {data, contentType: 'application/octet-stream'};
+  return {data, contentType: BINARY_CONTENT_TYPE};
 }
 
 function parseJsonObject(data: string | ArrayBuffer | undefined): Record<string, unknown> | null {
@@ -42,9 +43,10 @@ function parseJsonObject(data: string | ArrayBuffer | undefined): Record<string,
 
 function decodeResponse(request: BackendRequest, {ok, status = 0, data, headers}: ApiResponse<string | ArrayBuffer>) {
   if (status === 204) return undefined;
-  if (ok && headers?.['content-type'] === 'application/octet-stream') return new Uint8Array(data as ArrayBuffer);
+  const isBinary = request.responseType === 'bytes';
+  if (ok && isBinary && headers?.['content-type'] === BINARY_CONTENT_TYPE) return new Uint8Array(data as ArrayBuffer);
   const body = parseJsonObject(data);
-  if (ok && body && request.responseType !== 'bytes') return body;
+  if (ok && body && !isBinary) return body;
 
   const retryAfterSec = Number(headers?.['retry-after']);
   const retryAt = retryAfterSec > 0 ? Date.now() + retryAfterSec * 1000 : undefined;

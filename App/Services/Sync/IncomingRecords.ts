@@ -10,7 +10,7 @@ import {deleteSessionDependants, removeSessionAudio} from '../Storage/SessionDel
 import {saveSamples} from '../Storage/SessionRepository';
 import {sessionTable} from '../Storage/SessionTable';
 import type {ChangeStamp} from '../Storage/SyncedTable';
-import {addRemoteSessionIds, clearUploadFailures, removeRemoteSessionIds, saveSyncCursor} from './SyncRepository';
+import {addRemoteSessionIds, clearUploadFailures, removeRemoteSessionIds, saveSyncPosition} from './SyncRepository';
 
 const TABLE_NAMES: Record<EntityType, string> = {session: 'sessions', diaryEntry: 'diary_entries'};
 const ID_LIST_CLAUSES = 'WHERE id IN (SELECT value FROM json_each(?))';
@@ -101,7 +101,7 @@ export async function applySyncResponse(storage: ScopeStorage, response: SyncRes
       // A retry then carries the samples, in case the server lacks the session.
       await removeRemoteSessionIds(transaction, [result.id]);
     }
-    await saveSyncCursor(transaction, response.cursor);
+    await saveSyncPosition(transaction, response);
     // Entries first, so that a session's tombstone does not queue a second tombstone for them.
     await applyDiaryEntries(
       transaction,

@@ -1,3 +1,4 @@
+import type {SyncResponse} from '../../../core/contracts/sync';
 import type {SyncSummary} from '../../Models/SyncStatus';
 import type {Database, SqlExecutor} from '../Storage/Database';
 import type {Recording} from '../Storage/RecordingRepository';
@@ -20,8 +21,12 @@ export async function getSyncPosition(executor: SqlExecutor) {
   return position;
 }
 
-export async function saveSyncCursor(executor: SqlExecutor, cursor: number): Promise<void> {
-  await executor.query('UPDATE sync_position SET cursor = ?, synced_at = ?', [cursor, Date.now()]);
+/** `syncedAt` advances only with the last page. */
+export async function saveSyncPosition(executor: SqlExecutor, {cursor, hasMore}: SyncResponse): Promise<void> {
+  await executor.query('UPDATE sync_position SET cursor = ?, synced_at = coalesce(?, synced_at)', [
+    cursor,
+    hasMore ? null : Date.now(),
+  ]);
 }
 
 /** The subset of `sessionIds` that the server holds. */
