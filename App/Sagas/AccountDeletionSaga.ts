@@ -51,6 +51,12 @@ export function* completeDeletion(accountScope: string) {
   if (isActiveScope && isWiped) yield* put(showToast({severity: 'success', message: i18n.t('account.deletion.done')}));
 }
 
+function getDeletionErrorMessage(error: unknown): string {
+  if (hasErrorKind(error, 'unreachable')) return i18n.t('account.deletion.offline');
+  // Gigabytes of audio take longer than the timeout; resolveRequestedDeletion then waits for the outcome.
+  return hasErrorKind(error, 'timeout') ? i18n.t('account.deletion.unconfirmed') : getBackendErrorMessage(error);
+}
+
 export function* deleteAccount() {
   const account = yield* select(selectAccount);
   if (!account) return;
@@ -62,9 +68,7 @@ export function* deleteAccount() {
   } catch (error) {
     // A rejected refresh has queued an account event, which wipes the scope or signs the user out.
     if (hasErrorKind(error, 'unauthorised')) return;
-    const isUnreachable = hasErrorKind(error, 'unreachable');
-    const message = isUnreachable ? i18n.t('account.deletion.offline') : getBackendErrorMessage(error);
-    return yield* showAccountError(message, error);
+    return yield* showAccountError(getDeletionErrorMessage(error), error);
   }
   yield* call(completeDeletion, account.hashedUserId);
 }

@@ -18,6 +18,9 @@ async function expectWiped(phone: PreviewApp, accountScope: string) {
   await expect(phone.toast).toContainText('Your account and all its data have been deleted.');
   const storedText = await phone.page.evaluate(() => JSON.stringify(localStorage));
   expect([storedText, ...(await phone.listFilePaths())].join()).not.toContain(accountScope);
+  for (const secretName of ['credentials', `scopeKey.${accountScope}`]) {
+    expect(await phone.page.evaluate(name => window.preview!.services.keystore.getSecret(name), secretName)).toBeNull();
+  }
   await expectEmptyHistory(phone);
 }
 

@@ -1,3 +1,4 @@
+import type {SyncRequest} from '../../../core/contracts/sync';
 import type {SyncProgress} from '../../Models/SyncStatus';
 import type {ScopedBackend} from '../Backend/BackendClient';
 import {exchangeChanges} from '../Backend/SyncApi';
@@ -11,6 +12,16 @@ interface RecordSyncOptions {
   onProgress?(progress: SyncProgress): void;
   /** Runs after each committed batch that held a record. */
   onDataChange?(): void;
+}
+
+const senderByStorage = new WeakMap<ScopeStorage, SyncRequest['sender']>();
+
+/** Numbers the requests of this launch, so that the server can refuse a timed-out push that arrives after a later one. */
+function advanceSender(storage: ScopeStorage) {
+  const {id, sequenceNumber} = senderByStorage.get(storage) ?? {id: storage.crypto.createUuid(), sequenceNumber: 0};
+  const sender = {id, sequenceNumber: sequenceNumber + 1};
+  senderByStorage.set(storage, sender);
+  return sender;
 }
 
 /** Pushes and pulls sessions and diary entries until neither side has more. Safe to repeat after any failure. */
@@ -33,7 +44,7 @@ export async function syncRecords(storage: ScopeStorage, backend: ScopedBackend,
       return;
     }
 
-    const response = await exchangeChanges(backend, {cursor, changes}, options.signal);
+    const response = await exchangeChanges(backend, {cursor, changes, sender: advanceSender(storage)}, options.signal);
     await applySyncResponse(storage, response);
     if (changes.length + response.changes.length > 0) options.onDataChange?.();
     sentCount += changes.length;

@@ -15,6 +15,7 @@ import {EditHistory} from './EditHistory';
 import {createSyncDevice, insertLocalSession, RAW_POSITION_PATTERN, syncDevice} from './syncDevice';
 
 const CLOCK_SKEWS_MS = [-86_400_000, -60_000, -1, 0, 0, 1, 60_000, 86_400_000];
+const FAULTS = ['dropped', 'lostResponse', 'repeated', 'delayed', 'failedWrite'];
 const CLOCK_STEPS_MS = [0, 0, 1, 50, 10_000];
 
 type Device = Awaited<ReturnType<typeof createSyncDevice>> & {skewMs: number; isSyncing: boolean; deletedIds: string[]};
@@ -60,8 +61,8 @@ export class Schedule {
   /** Returns false when none is left. */
   async deliverDelayedRequest() {
     const [sendRequest] = this.delayedRequests.splice(Math.floor(this.getRandom() * this.delayedRequests.length), 1);
-    // An audio part can outlive its session.
-    await sendRequest?.().catch(error => expect(error.kind).toBe('not_found'));
+    // An audio part can outlive its session, and a push can be overtaken.
+    await sendRequest?.().catch(error => expect(['not_found', 'stale_request']).toContain(error.code));
     return sendRequest !== undefined;
   }
 
@@ -100,10 +101,7 @@ export class Schedule {
   private async sendWithFaults(device: Device, request) {
     if (request.path === '/sync') expect(JSON.stringify(request)).not.toMatch(RAW_POSITION_PATTERN);
     const sendRequest = () => device.backend.sendRequest(request);
-    // Clamping orders a fast clock's edits by arrival, so only other devices have requests that arrive out of order.
-    const lateFault = device.skewMs > 0 ? 'dropped' : 'delayed';
-    const faults = ['dropped', 'lostResponse', 'repeated', 'failedWrite', lateFault];
-    const fault = this.getRandom() < 0.5 ? this.pickItem(faults) : 'delivered';
+    const fault = this.getRandom() < 0.5 ? this.pickItem(FAULTS) : 'delivered';
     this.countEvent(fault);
     if (fault === 'repeated' || fault === 'delayed') this.delayedRequests.push(sendRequest);
     if (fault === 'dropped' || fault === 'delayed') throw new BackendError('unreachable', 'Injected fault');
