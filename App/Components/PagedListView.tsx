@@ -8,7 +8,7 @@ import {Banner} from './Banner';
 import {LinkButton} from './LinkButton';
 import {ErrorView, LoadingView, StatusView} from './StatusView';
 
-interface PagedListViewProps<Item> extends Pick<FlatListProps<Item>, 'renderItem' | 'keyExtractor'> {
+interface PagedListViewProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   ref?: Ref<FlatList<Item>>;
   list: PagedList<Item>;
   isOnline: boolean;
@@ -70,6 +70,8 @@ export function PagedListView<Item>({
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      // Android's default detaches clipped views, which ends their text selection and input focus.
+      removeClippedSubviews={false}
       ListHeaderComponent={
         <View style={CommonStyles.stack}>
           {header}

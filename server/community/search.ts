@@ -18,6 +18,8 @@ const INFIX_MARKER = '-';
 // A shorter word matches only at a word's start: "rug" must not find "struggle".
 const MIN_INFIX_LENGTH = 4;
 const MAX_TERM_LENGTH = 40;
+// Each word costs one index scan over all of its matches.
+const MAX_QUERY_WORD_COUNT = 8;
 
 function splitWords(text: string): string[] {
   const foldedText = text.normalize('NFKD').toLowerCase().replace(DIACRITIC_OR_INVISIBLE, '').normalize('NFC');
@@ -74,8 +76,8 @@ export async function buildSearchQuery(database: QueryExecutorProvider, query: s
   `.execute(database);
   const contentWords = words.filter(({stems}) => stems.length > 0);
   // WORD matches no quote or backslash, so the terms need no escaping.
-  const clauses = (contentWords.length > 0 ? contentWords : words).map(({word, stems}) =>
-    UNSPACED_WORD.test(word) ? buildUnspacedClause(word) : buildSpacedClause(word, stems),
-  );
+  const clauses = (contentWords.length > 0 ? contentWords : words)
+    .slice(0, MAX_QUERY_WORD_COUNT)
+    .map(({word, stems}) => (UNSPACED_WORD.test(word) ? buildUnspacedClause(word) : buildSpacedClause(word, stems)));
   return clauses.length > 0 ? clauses.join(' & ') : null;
 }

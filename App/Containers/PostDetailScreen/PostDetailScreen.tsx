@@ -1,12 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {FlatList} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import {useContentMenu} from './ContentMenu';
-import type {PostComment} from '../../../core/contracts/community';
+import {useSentCommentScroll} from './SentCommentScroll';
 import {EMPTY_PAGED_LIST} from '../../Models/PagedList';
 import type {StackScreenProps} from '../../Navigators/Routes';
 import {openPost, requestCommentPage, requestContentDialog, requestReaction} from '../../Stores/PostDetail/Actions';
@@ -28,9 +27,6 @@ import {CommentRow} from './CommentRow';
 import {ContentDialogHost} from './ContentDialogHost';
 import {PostContent} from './PostContent';
 
-/** The list measures a new row after it has rendered. */
-const SCROLL_DELAY_MS = 150;
-
 export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDetail'>) {
   const {postId} = route.params;
   const {t} = useTranslation();
@@ -43,18 +39,11 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
   const post = useAppSelector(state => (isOpen ? selectOpenPost(state) : null));
   const isMissing = useAppSelector(selectIsPostMissing) && isOpen;
   const comments = useAppSelector(selectComments);
-  const sentCommentId = useAppSelector(selectSentCommentId);
-  const listRef = useRef<FlatList<PostComment>>(null);
+  const scrollProps = useSentCommentScroll(useAppSelector(selectSentCommentId));
 
   useEffect(() => {
     if (isFocused) dispatch(openPost(postId));
   }, [dispatch, isFocused, postId, accountScope]);
-
-  useEffect(() => {
-    if (!sentCommentId) return;
-    const timer = setTimeout(() => listRef.current?.scrollToEnd(), SCROLL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [sentCommentId]);
 
   const isOwn = post?.authorHash === accountScope;
   const menuItems: PopupMenuItem[] = [
@@ -87,7 +76,7 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
       ) : (
         <PagedListView
           key={postId}
-          ref={listRef}
+          {...scrollProps}
           list={post ? comments : {...EMPTY_PAGED_LIST, failure: comments.failure}}
           isOnline={isOnline}
           header={
