@@ -1,14 +1,14 @@
 import {AppleButton} from '@invertase/react-native-apple-authentication';
 import {GoogleSigninButton} from '@react-native-google-signin/google-signin';
-import {Platform, Pressable, StyleSheet, useColorScheme, View} from 'react-native';
+import {Platform, Pressable, StyleSheet, View} from 'react-native';
 
-import {CommonStyles, Sizes, Spacing, Typography} from '../../Theme';
+import {CommonStyles, LightPalette, Sizes, Spacing, Typography, usePalette} from '../../Theme';
 import type {SignInButtonProps} from '../IdentityService';
 import {Icon} from '../../Components/Icon';
 
 /** The providers' buttons only draw. The wrapper gives both the same label, disabled state and pressed feedback. */
 export function NativeSignInButton({provider, label, isDisabled, onPress}: SignInButtonProps) {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = usePalette() !== LightPalette;
   // On Android the library draws Apple's button itself, without the logo.
   const androidAppleProps = {leftView: <Icon name="apple" colour="onFill" />, textStyle: styles.appleLabel};
   return (

@@ -62,7 +62,7 @@ export function createNativeServices(): Services {
     keyValueStorage,
     fileSystem,
     pdf: createNativePdf(generatePDF, {fileSystem, crypto}, ReactNativeFs.TemporaryDirectoryPath),
-    share: createNativeShare(Share),
+    share: createNativeShare(Share, platform),
     identity: {
       ...createNativeGoogleSignIn(GoogleSignin, BUILD_SETTINGS, platform),
       ...createNativeAppleSignIn({appleAuth, appleAuthAndroid}, BUILD_SETTINGS, platform),
