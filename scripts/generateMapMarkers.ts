@@ -10,7 +10,7 @@ import {AREA_NAMES} from '../App/Stores/MapCache/InitialState';
 import {describeMarker, MarkerSizes} from '../App/Theme/MarkerDesign';
 import {LightPalette} from '../App/Theme/Palette';
 import {Sizes} from '../App/Theme/Spacing';
-import {Typography} from '../App/Theme/Typography';
+import {FontFamilies} from '../App/Theme/Typography';
 import {MAX_LEVEL_DB, MIN_LEVEL_DB} from '../core/acoustics/bands';
 import {PROJECT_DIRECTORY} from '../dev/environment';
 import {CHROMIUM_ARGUMENTS, findChromium} from '../dev/server/chromium';
@@ -20,7 +20,6 @@ const CANVAS = {
   size: Sizes.touchTarget,
   pixelRatio: 3,
   foreground: LightPalette.onFill,
-  ...Typography.smallBold,
   ...MarkerSizes,
 };
 
@@ -49,7 +48,7 @@ function drawMarker([canvas, marker]: readonly [typeof CANVAS, ReturnType<typeof
     context.roundRect(-size / 2, -size / 2, size, size, radius);
     context.fill();
   }
-  Object.assign(context, {fillStyle: canvas.foreground, font: `${canvas.fontSize}px Marker`, textAlign: 'center'});
+  Object.assign(context, {fillStyle: canvas.foreground, font: `${marker.fontSize}px Marker`, textAlign: 'center'});
   context.fillText(marker.text, 0, context.measureText('0').actualBoundingBoxAscent / 2);
   return element.toDataURL('image/webp', 0.8).split(',')[1];
 }
@@ -58,7 +57,7 @@ async function generateMapMarkers() {
   const browser = await chromium.launch({executablePath: findChromium(), args: CHROMIUM_ARGUMENTS});
   try {
     const page = await browser.newPage();
-    const font = readFileSync(join(PROJECT_DIRECTORY, `App/Assets/Fonts/${CANVAS.fontFamily}.ttf`), 'base64');
+    const font = readFileSync(join(PROJECT_DIRECTORY, `App/Assets/Fonts/${FontFamilies.bold}.ttf`), 'base64');
     await page.addStyleTag({content: `@font-face {font-family: Marker; src: url(data:font/ttf;base64,${font})}`});
     await page.evaluate(() => document.fonts.load('1px Marker').then(() => undefined));
     mkdirSync(OUTPUT_DIRECTORY, {recursive: true});

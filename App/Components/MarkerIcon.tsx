@@ -7,12 +7,12 @@ import {AppText} from './AppText';
 
 export function MarkerIcon({appearance}: {appearance: MarkerAppearance}) {
   const styles = useStyles();
-  const {size, radius, hasHalo, colour, text} = describeMarker(appearance, usePalette());
+  const {size, radius, hasHalo, colour, text, fontSize} = describeMarker(appearance, usePalette());
   return (
     <View style={CommonStyles.touchTarget}>
       {hasHalo && <View style={[styles.halo, {backgroundColor: colour}]} />}
       <View style={[styles.body, {width: size, height: size, borderRadius: radius, backgroundColor: colour}]}>
-        <AppText variant="smallBold" colour="onFill" allowFontScaling={false}>
+        <AppText variant="smallBold" colour="onFill" allowFontScaling={false} style={{fontSize}}>
           {text}
         </AppText>
       </View>

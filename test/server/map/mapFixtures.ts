@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
 import {computeCellId, getCellCentre} from '../../../core/geo/cell';
-import {waitUntil} from '../../support/waitUntil';
 
 export function createPointBody(position, fields = {}) {
   const cellId = computeCellId(position);
@@ -23,5 +22,4 @@ export const sharePoint = (account, position, fields = {}, pointId: string = ran
     headers: {'idempotency-key': pointId},
   });
 
-export const waitForRollUps = ({database}) =>
-  waitUntil(async () => !(await database.selectFrom('map_dirty_tiles').select('id').executeTakeFirst()));
+export {waitForRollUps} from './waitForRollUps';
