@@ -18,6 +18,8 @@ const CITY_ZOOM = 13;
 const NEIGHBOURHOOD_ZOOM = 14;
 /** Adjacent cells have separate markers at every latitude. */
 const CELL_ZOOM = 17;
+/** In points. */
+const MIN_PAN_DISTANCE = 48;
 
 /** Returns whether a fix arrived. */
 function* moveToUser() {
@@ -29,7 +31,7 @@ function* moveToUser() {
     yield* put(setUserPosition({lat: fix.lat, lon: fix.lon}));
     const camera = yield* select(selectCamera);
     // A slow fix must not undo what the user has done meanwhile.
-    if (camera && initialCamera && areCamerasClose(camera, initialCamera)) {
+    if (camera && initialCamera && areCamerasClose(camera, initialCamera, MIN_PAN_DISTANCE)) {
       // Centring on the cell keeps the raw position out of tile and cell requests.
       const zoom = Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM);
       yield* put(setCamera({...getCellCentre(computeCellId(fix)), zoom}));

@@ -46,7 +46,6 @@ function* sendShare(storage: ScopeStorage, backend: ScopedBackend, share: Pendin
   try {
     yield* call(sendMapPoint, backend, share.pointId, share.point);
     yield* call(confirmShare, storage.database, share);
-    yield* put(invalidateMapCache());
   } catch (error) {
     if (!hasErrorKind(error, 'invalid', 'forbidden', 'conflict')) throw error;
     yield* call(queueWithdrawal, storage, share);
@@ -61,12 +60,20 @@ function* sendShare(storage: ScopeStorage, backend: ScopedBackend, share: Pendin
 function* sendQueue() {
   const storage = yield* getActiveStorage();
   const backend = yield* getActiveBackend();
-  for (const {pointId} of yield* call(listPendingWithdrawals, storage.database)) {
-    yield* call(deleteMapPoint, backend, pointId);
-    yield* call(confirmWithdrawal, storage.database, pointId);
-    yield* put(invalidateMapCache());
+  const withdrawals = yield* call(listPendingWithdrawals, storage.database);
+  let hasSentRequests = withdrawals.length > 0;
+  try {
+    for (const {pointId} of withdrawals) {
+      yield* call(deleteMapPoint, backend, pointId);
+      yield* call(confirmWithdrawal, storage.database, pointId);
+    }
+    for (const share of yield* call(listPendingShares, storage.database)) {
+      hasSentRequests = true;
+      yield* sendShare(storage, backend, share);
+    }
+  } finally {
+    if (hasSentRequests) yield* put(invalidateMapCache());
   }
-  for (const share of yield* call(listPendingShares, storage.database)) yield* sendShare(storage, backend, share);
 }
 
 export function* watchMapSharingRequests() {

@@ -7,7 +7,7 @@ import {uuidSchema} from './primitives';
 
 export const MAX_POINTS_PER_DAY = 200;
 /** A cell with fewer readings has `count: null`. */
-export const MIN_DISCLOSED_COUNT = 3;
+const MIN_DISCLOSED_COUNT = 3;
 export const MAP_CACHE_MAX_AGE_SEC = 30;
 
 const DECIMAL_PATTERN = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?\s*$/i;

@@ -5,7 +5,7 @@ import {wrapLongitude} from './distance';
 import {getWorldSize, projectLatitude, unprojectLatitude, ZOOM_TOLERANCE, type Viewport} from './viewport';
 
 /** Leaves room within 150 mounted markers for the user's position and two pins. */
-export const MAX_CLUSTER_COUNT = 147;
+const MAX_CLUSTER_COUNT = 147;
 /** From this zoom, buckets shrink to about one cell. */
 export const STREET_ZOOM = 16;
 /** In points, as are the next two. */

@@ -6,7 +6,9 @@ import {computeRow, getCellRunBounds, parseCellId, type BoundingBox, type Coordi
 import {computeTileColumn, getTileRunBounds} from './tiles';
 
 /** Each area is one native polygon. */
-export const MAX_SHADED_AREA_COUNT = 400;
+const MAX_SHADED_AREA_COUNT = 400;
+/** About 1 m. With less, rounding could make an outline intersect itself. */
+const MIN_OVERLAP_DEG = 1e-5;
 
 /** Adjacent cells or tiles of one band. */
 interface ShadedArea {
@@ -86,7 +88,8 @@ function stackRuns(runs: Run[], tileLevel: number): RunStack[] {
       const candidate = previousRowStacks[other];
       if (candidate.band !== band) continue;
       const top = candidate.boxes[candidate.boxes.length - 1];
-      if (top.north === box.south && top.west < box.east && box.west < top.east) stack = candidate;
+      const overlapDeg = Math.min(top.east, box.east) - Math.max(top.west, box.west);
+      if (top.north === box.south && overlapDeg >= MIN_OVERLAP_DEG) stack = candidate;
     }
     if (!stack) {
       stack = {id: `${tileLevel}:${row}:${firstColumn}`, band, boxes: []};

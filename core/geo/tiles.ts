@@ -1,6 +1,6 @@
 import {CELL_SIZE_DEG, clamp, computeRow, roundCoordinate, type BoundingBox} from './cell';
 
-export const MAX_TILE_COUNT = 4096;
+const MAX_TILE_COUNT = 4096;
 /** The finest level at which the whole world spans at most MAX_TILE_COUNT tiles. */
 export const MAX_TILE_LEVEL = 13;
 /** Requests align to blocks of 4 × 4 tiles. */

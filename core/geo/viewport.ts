@@ -22,7 +22,7 @@ interface ScreenPoint {
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 /** A map SDK reports a requested zoom and position (in points) back with a small error. */
-export const ZOOM_TOLERANCE = 0.05;
+export const ZOOM_TOLERANCE = 0.15;
 const POSITION_TOLERANCE = 2;
 const MAX_MERCATOR_LAT = 85.0511;
 
@@ -66,8 +66,8 @@ export function getViewportBounds(viewport: Viewport): BoundingBox {
   return coversAllLongitudes ? {west: -180, south, east: 180, north} : {west, south, east, north};
 }
 
-/** True when the cameras differ by no more than a map SDK's rounding. */
-export function areCamerasClose(first: Camera, second: Camera): boolean {
+/** By default, true when the cameras differ by no more than a map SDK's rounding. */
+export function areCamerasClose(first: Camera, second: Camera, maxDistance = POSITION_TOLERANCE): boolean {
   const {x, y} = projectToScreen({...first, width: 0, height: 0}, second);
-  return Math.abs(first.zoom - second.zoom) <= ZOOM_TOLERANCE && Math.hypot(x, y) <= POSITION_TOLERANCE;
+  return Math.abs(first.zoom - second.zoom) <= ZOOM_TOLERANCE && Math.hypot(x, y) <= maxDistance;
 }

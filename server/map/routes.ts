@@ -1,5 +1,4 @@
 import {hash, randomUUID} from 'node:crypto';
-import {constants} from 'node:zlib';
 
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
@@ -23,12 +22,6 @@ import {ApiError} from '../errors';
 import {addMapPoint, withdrawMapPoints} from './points';
 import {loadCellDetail, loadCellsJson} from './queries';
 import {registerTileWorker} from './worker';
-
-// At the default levels, compressing a view takes longer than querying it.
-export const FAST_COMPRESSION = {
-  zlibOptions: {level: constants.Z_BEST_SPEED},
-  brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
-};
 
 /** A request with a token always revalidates, so that it sees the member's own changes. */
 function sendCacheableJson(reply: FastifyReply, json: string) {
@@ -87,7 +80,6 @@ export function registerMapRoutes(app: Server, {database}: ServerContext): void 
   app.get(
     '/map/cells',
     {
-      compress: FAST_COMPRESSION,
       schema: {
         summary: 'List the cells, or roll-up tiles, in a bounding box',
         querystring: mapCellsQuerySchema,

@@ -65,9 +65,11 @@ export function CellSheet({cellId, viewport, onPin}: CellSheetProps) {
       </View>
       {cell && (
         <View style={CommonStyles.wrappingRow}>
-          <AppText variant="smallBold">
-            {cell.count === null ? t('map.sheet.fewReadings') : t('map.sheet.readings', {readingCount: cell.count})}
-          </AppText>
+          {cell.isCountKnown && (
+            <AppText variant="smallBold">
+              {cell.count === null ? t('map.sheet.fewReadings') : t('map.sheet.readings', {readingCount: cell.count})}
+            </AppText>
+          )}
           <AppText variant="small">{t('map.sheet.latest', {time: formatDateTime(Date.parse(cell.lastAt))})}</AppText>
         </View>
       )}

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import type {RootState} from '..';
+import {computeCellId} from '../../../core/geo/cell';
 import {clusterCells} from '../../../core/geo/clustering';
 import {computeShadedAreas} from '../../../core/geo/shading';
 
@@ -36,9 +37,12 @@ export const selectSelectedCell = createSelector(
   [selectVisibleSnapshot, selectSelectedCellId, selectCellDetail],
   (snapshot, cellId, detail) => {
     if (cellId === null || detail.status === 'empty') return null;
-    const overallCell = detail.status === 'ready' ? {...detail.cell, period: 'all' as const} : null;
+    const overallCell = detail.status === 'ready' ? {...detail.cell, period: 'all' as const, isCountKnown: true} : null;
     if (!snapshot || (overallCell && snapshot.period === 'all')) return overallCell;
-    const cell = snapshot.cells.find(candidate => candidate.cellId === cellId);
-    return cell ? {...cell, period: snapshot.period} : overallCell;
+    // A tile of one cell has that cell's centre and level, but no count.
+    const cell = snapshot.cells.find(
+      ({cellCount, centreLat: lat, centreLon: lon}) => cellCount === 1 && computeCellId({lat, lon}) === cellId,
+    );
+    return cell ? {...cell, period: snapshot.period, isCountKnown: snapshot.tileLevel === 0} : overallCell;
   },
 );
