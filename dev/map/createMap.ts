@@ -45,6 +45,7 @@ function addShapeLayers(map: MapLibreMap) {
 export function createMap(container: HTMLElement, style: StyleSpecification, getProps: () => MapViewProps) {
   setWorkerUrl(workerUrl);
   let displayedCamera: Camera = getProps().viewport;
+  let isReplacingAnimation = false;
   const map = new MapLibreMap({
     container,
     style,
@@ -61,12 +62,12 @@ export function createMap(container: HTMLElement, style: StyleSpecification, get
   map.keyboard.disableRotation();
   map.on('style.load', () => addShapeLayers(map));
   map.on('error', ({error}) => console.warn('MapLibre:', error.message));
-  map.on('moveend', ({originalEvent}) => {
-    // Only gestures are reported: an interrupted animation or a resize would report an outdated camera.
-    if (!originalEvent) return;
+  map.on('moveend', () => {
     const {lat, lng: lon} = map.getCenter().wrap();
-    displayedCamera = {lat, lon, zoom: map.getZoom() + ZOOM_OFFSET};
-    getProps().onCameraChange(displayedCamera);
+    const camera = {lat, lon, zoom: map.getZoom() + ZOOM_OFFSET};
+    if (isReplacingAnimation || areCamerasClose(displayedCamera, camera)) return;
+    displayedCamera = camera;
+    getProps().onCameraChange(camera);
   });
   map.on('click', ({lngLat, originalEvent}) => {
     if (originalEvent.target === map.getCanvas()) getProps().onMapPress({lat: lngLat.lat, lon: lngLat.wrap().lng});
@@ -78,7 +79,10 @@ export function createMap(container: HTMLElement, style: StyleSpecification, get
     showCamera(camera: Camera) {
       if (areCamerasClose(displayedCamera, camera)) return;
       displayedCamera = camera;
+      // easeTo ends a running animation with a `moveend` at an outdated camera.
+      isReplacingAnimation = true;
       map.easeTo({...convertCamera(camera), duration: ANIMATION_DURATION_MS});
+      isReplacingAnimation = false;
     },
     showShapes(shapes: MapShape[]) {
       const features = shapes.map(({vertices, ...properties}) => ({

@@ -56,12 +56,13 @@ export function PlainMap(props: Omit<MapViewProps, 'onLoad'>) {
   return (
     <View testID="plain-map" style={[styles.plainMap, {backgroundColor: theme.ground}]} {...panHandlers}>
       <Animated.View style={[CommonStyles.fill, {transform: dragOffset.getTranslateTransform()}]}>
-        <Pressable
+        <View
           role="img"
           aria-label={props.accessibilityLabel}
           style={CommonStyles.fill}
-          onPress={({nativeEvent: {locationX = viewport.width / 2, locationY = viewport.height / 2}}) =>
-            onMapPress(unprojectFromScreen(viewport, {x: locationX, y: locationY}))
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({nativeEvent: {locationX: x, locationY: y}}) =>
+            onMapPress(unprojectFromScreen(viewport, {x, y}))
           }
         />
         <View aria-hidden style={styles.plainDrawing}>
