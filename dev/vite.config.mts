@@ -8,6 +8,8 @@ const projectDirectory = join(import.meta.dirname, '..');
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // react-native-progress and react-native-animatable ship JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
+// The bundler otherwise warns whenever the machine is busy.
+const checks = {bundlerTimings: false};
 
 /** react-native-dropdownalert loads its images with require(), which only Metro supports in an ES module. */
 const imageRequirePlugin: Plugin = {
@@ -43,7 +45,7 @@ export default defineConfig(({mode}) => ({
     exclude: ['@evolu/sqlite-wasm'],
     rolldownOptions: {moduleTypes, resolve: {extensions}, plugins: [imageRequirePlugin]},
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: {checks}},
   server: {host: '127.0.0.1', strictPort: true, cors: false, warmup: {clientFiles: ['appEntry.tsx']}},
   build: {
     minify: false,
@@ -51,7 +53,7 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes,
-      checks: {bundlerTimings: false},
+      checks,
       input: ['index.html', 'app.html'].map(name => join(import.meta.dirname, 'preview', name)),
     },
   },

@@ -34,7 +34,7 @@ export function PreviewPage() {
           <h1>NoiseDocket preview</h1>
           <p>
             This is the real phone app, running in your browser. The controls below stand in for the phone and the world
-            around it. <a href="/app.html">Open the app alone</a>
+            around it. In a phone-sized window, <a href="/app.html">open the app alone</a>.
           </p>
         </header>
         <div className="sections">

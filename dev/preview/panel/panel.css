@@ -20,7 +20,8 @@ main {
 
 .phone {
   position: sticky;
-  top: 16px;
+  top: max(16px, 50vh - 422px * var(--scale) - var(--bezel));
+  align-self: flex-start;
   width: calc(390px * var(--scale));
   height: calc(844px * var(--scale));
   overflow: clip;
