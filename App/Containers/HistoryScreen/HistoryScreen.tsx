@@ -1,9 +1,9 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, FlatList, Platform} from 'react-native';
+import {FlatList} from 'react-native';
 import {useDispatch} from 'react-redux';
 
+import {useBackButton} from '../../Helpers/UseBackButton';
 import {useAppSelector} from '../../Stores/Hooks';
 import {useStyles} from './HistoryScreenStyle';
 import type {TabScreenProps} from '../../Navigators/Routes';
@@ -33,23 +33,14 @@ export function HistoryScreen({navigation}: TabScreenProps<'History'>) {
   const dispatch = useDispatch();
   const {status, items: sessions, filter, selection} = useAppSelector(selectHistory);
   const items = useMemo(() => buildHistoryItems(sessions), [sessions]);
-  const isSelecting = selection !== null;
+  const cancelSelection = selection ? () => dispatch(endSelection()) : undefined;
 
   // The status also returns to idle when the account changes.
   useEffect(() => {
     if (status === 'idle') dispatch(loadHistory());
   }, [dispatch, status]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dispatch(endSelection());
-        return true;
-      });
-      return () => subscription.remove();
-    }, [dispatch, isSelecting]),
-  );
+  useBackButton(cancelSelection);
 
   function renderEmptyState() {
     if (status === 'failed')
@@ -86,7 +77,7 @@ export function HistoryScreen({navigation}: TabScreenProps<'History'>) {
   return (
     <ScreenLayout
       title={selection ? t('history.selectedCount', {sessionCount: selection.sessionIds.length}) : t('tabs.History')}
-      onBack={selection ? () => dispatch(endSelection()) : undefined}
+      onBack={cancelSelection}
       isScrollable={false}
       footer={footer}
     >
