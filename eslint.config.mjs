@@ -1,3 +1,5 @@
+import {builtinModules} from 'node:module';
+
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -28,7 +30,9 @@ const DEVICE_LIBRARIES = {
   ],
   message: 'Only App/Services/Native imports a device library.',
 };
-const NODE_MODULES = {regex: '^node:', message: 'Hermes has no Node API.'};
+const NODE_MODULES = {regex: `^(node:.*|${builtinModules.join('|')})$`, message: 'Hermes has no Node API.'};
+const PHONE_GLOBALS = ['AbortController', 'clearInterval', 'clearTimeout', 'console', 'setInterval', 'setTimeout'];
+const PHONE_API_MESSAGE = 'Hermes and React Native lack this API or implement only part of it.';
 const REACT_MODULES = {regex: '^@?react', message: 'core/ is independent of React.'};
 const NATIVE_ADAPTERS = {
   regex: '/Native(/|$)',
@@ -65,6 +69,23 @@ export default [
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: {globals: globals.node},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {
+    // @types/papaparse brings Node's declarations into the app's type check, so the compiler accepts these.
+    files: ['App/**', 'core/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[...Object.keys(globals.node), 'Atomics', 'globalThis', 'Intl', 'SharedArrayBuffer']
+          .filter(name => !PHONE_GLOBALS.includes(name))
+          .map(name => ({name, message: PHONE_API_MESSAGE})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        {object: 'signal', property: 'reason', message: PHONE_API_MESSAGE},
+        ...['hasRef', 'throwIfAborted', 'unref'].map(property => ({property, message: PHONE_API_MESSAGE})),
+      ],
+    },
   },
   {
     files: ['core/**'],

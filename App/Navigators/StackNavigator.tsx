@@ -22,11 +22,13 @@ import type {StackRoutes} from './Routes';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+// From iOS 26 a swipe anywhere goes back by default, also one that drags along a chart or slider.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
 
 export function StackNavigator() {
   const accountScope = useAppSelector(selectAccountScope);
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Calibration" component={CalibrationScreen} />
       <Stack.Screen name="OvernightSetup" component={OvernightSetupScreen} />
