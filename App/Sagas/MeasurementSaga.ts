@@ -72,7 +72,11 @@ function* captureRun(run: MeasurementRun) {
   const description = night
     ? i18n.t('measure.notification.untilTime', {time: formatTime(night.endsAt)})
     : i18n.t('measure.notification.untilStopped');
-  yield* call(() => backgroundTask.start({title: i18n.t('measure.notification.title'), description}));
+  try {
+    yield* call(() => backgroundTask.start({title: i18n.t('measure.notification.title'), description}));
+  } catch (error) {
+    yield* reportFailure(i18n.t('measure.backgroundUnavailable'), error);
+  }
   const endReason = yield* captureAudio(events => meterCapture(run, events));
   if (night && endReason === 'interruption') yield* resumeNight(run, night);
 }

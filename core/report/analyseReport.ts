@@ -108,6 +108,7 @@ export async function analyseReport(request: AnalysisRequest) {
     thresholdDb,
     limitResults,
     totals: computeTotals(sessions),
+    includedLeqDb: calendar.getIncludedLeq(),
     dailyLevels: calendar.getDailyLevels(),
     hourlyLevels: calendar.hourlyLevels,
     nights: nightAggregator.finishNights(calendar.hourlyLevels, limitResults),

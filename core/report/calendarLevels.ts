@@ -18,6 +18,7 @@ export type HourlyLevels = Map<number, {maxDb: number; measuredSec: number}>;
 export function createCalendarAggregator() {
   const sumsByDay = new Map<number, {energy: number; durationSec: number; maxDb: number}>();
   const hourlyLevels: HourlyLevels = new Map();
+  const includedSums = {energy: 0, durationSec: 0};
   let coveredUntil = -Infinity;
 
   return {
@@ -40,11 +41,17 @@ export function createCalendarAggregator() {
         hour.maxDb = Math.max(hour.maxDb, findMaxDb(lafmax, startSec, endSec));
         hour.measuredSec += Math.max(0, endSec - Math.max(startSec, overlapSec));
         hourlyLevels.set(bucketIndex, hour);
+        includedSums.energy += sumEnergy(laeq, {startSec, endSec});
+        includedSums.durationSec += endSec - startSec;
       }
       coveredUntil = Math.max(coveredUntil, session.endedAt);
     },
 
     hourlyLevels,
+
+    /** Null when every second is excluded. */
+    getIncludedLeq: () =>
+      includedSums.durationSec > 0 ? computeMeanLevel(includedSums.energy, includedSums.durationSec) : null,
 
     getDailyLevels: (): DailyLevel[] =>
       Array.from(sumsByDay, ([dayNumber, {energy, durationSec, maxDb}]) => ({

@@ -7,7 +7,7 @@ import {BANDS} from '../../../core/contracts/enums';
 import {computeTimeTicks, createLevelAxis, downsampleExtremes} from '../../../core/report/chartGeometry';
 
 export const PLOT_MARGIN = {top: 8, right: 4, bottom: 20, left: 28};
-const TIME_TICK_WIDTH = 64;
+const LABEL_CHARACTER_WIDTH = 6;
 const MIN_RANGE_WIDTH = 2;
 const RANGE_MARKER_HEIGHT = 5;
 
@@ -58,6 +58,9 @@ export const LevelPlot = memo(function LevelPlot(props: LevelPlotProps & PlotSiz
         return `M${computeX(range.startSec).toFixed(1)} 0h${rangeWidth}v${rangeHeight}h-${rangeWidth}z`;
       })
       .join('');
+  const labelWidth = formatTimeTick(0).length * LABEL_CHARACTER_WIDTH;
+  // The first label is not centred, so it reaches a whole width towards the second.
+  const timeTicks = computeTimeTicks(durationSec, Math.floor(plotWidth / (2 * labelWidth)) + 1);
   const labelProps = {
     fill: palette.secondaryText,
     fontFamily: Typography.caption.fontFamily,
@@ -82,9 +85,9 @@ export const LevelPlot = memo(function LevelPlot(props: LevelPlotProps & PlotSiz
             </Text>
           </G>
         ))}
-        {computeTimeTicks(durationSec, Math.floor(plotWidth / TIME_TICK_WIDTH) + 1).map(tickSec => {
+        {timeTicks.map(tickSec => {
           const x = computeX(tickSec);
-          const anchor = tickSec === 0 ? 'start' : plotWidth - x < TIME_TICK_WIDTH / 3 ? 'end' : 'middle';
+          const anchor = tickSec === 0 ? 'start' : plotWidth - x < labelWidth / 2 ? 'end' : 'middle';
           return (
             <G key={tickSec} transform={`translate(${x} ${plotHeight})`}>
               <Line y2={4} stroke={palette.inputBorder} />

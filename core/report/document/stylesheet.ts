@@ -34,10 +34,10 @@ td, th { text-align: left; vertical-align: top }
 th { background: #EDF9FB; border-color: #4CC3D9 }
 .numeric { text-align: right }
 .numeric + :not(.numeric) { text-indent: 6px }
-.note td { border-color: transparent; color: #566064 }
-.total td, .group td, .exceeded td, .total + .total td { font-weight: bold }
+.note td { padding-top: 0; border-color: transparent; color: #566064; font-style: italic }
+.total td, .group td, .exceeded td:last-child { font-weight: bold }
 .total td { border-color: #101010; background: #EDF9FB }
-.exceeded td { color: #B0123C }
+.exceeded td:last-child { color: #B0123C }
 .figures { display: flex; height: ${FIGURES_HEIGHT}px; padding: 10px 0 }
 .figures div { flex: 1; padding-top: 7px; border: 1px solid #4CC3D9; border-radius: 8px; background: #EDF9FB }
 .figures div { text-align: center; font-size: 11px }

@@ -47,7 +47,7 @@ function addTitle({layout, text: {t}, period, details}: DocumentContext) {
 
 function addFindings({layout, text, analysis}: DocumentContext) {
   const {t, formatLevel} = text;
-  const {nights, events, worstEvents, backgroundDb, totals, limitResults} = analysis;
+  const {nights, events, worstEvents, backgroundDb, includedLeqDb, totals, limitResults, sessions} = analysis;
   const [worstEvent] = worstEvents;
   const figures = {
     nightCount: nights.length,
@@ -62,7 +62,10 @@ function addFindings({layout, text, analysis}: DocumentContext) {
   layout.addBlock({markup: html`<div class="figures">${boxes}</div>`, height: FIGURES_HEIGHT});
 
   const duration = text.formatDuration(totals.durationSec - totals.overlapSec);
-  const sentences = [t('report.document.findings.measured', {duration, level: formatLevel(totals.avgLeqDb)})];
+  const isCalibrated = sessions.every(session => session.calibrationMethod !== 'none');
+  const sentences = [t('report.document.findings.measured', {duration, context: isCalibrated ? 'calibrated' : ''})];
+  if (includedLeqDb !== null)
+    sentences.push(t('report.document.findings.average', {level: formatLevel(includedLeqDb)}));
   if (worstEvent && backgroundDb !== null) {
     const excessDb = Math.round(worstEvent.maxDb - backgroundDb);
     sentences.push(t('report.document.findings.events', {count: events.length, excessDb}));
