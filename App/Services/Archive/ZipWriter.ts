@@ -12,17 +12,17 @@ import {
   type ZipEntry,
 } from '../../../core/export/zipRecords';
 
-const MAX_BUFFERED_BYTE_LENGTH = 256 * 1024;
+const MAX_BUFFERED_BYTE_LENGTH = 1024 * 1024;
 const SLICE_BYTE_LENGTH = 16 * 1024;
 /** A file write returns to the event loop. Unlike a timer, it also completes in the Android background. */
-const MAX_FLUSH_INTERVAL_MS = 20;
+const MAX_PROCESSING_MS_PER_FLUSH = 15;
 const INCOMPRESSIBLE_NAME_PATTERN = /\.(wav|pdf)$/;
 const UNSAFE_NAME_PATTERN = /(^|\/)\.{0,2}(\/|$)|[\\:]/;
 
 type EntryChunk = Uint8Array | string;
 
 /** Text is written as UTF-8. The caller must not modify a chunk afterwards. */
-export type WriteChunk = (chunk: EntryChunk) => Promise<void>;
+type WriteChunk = (chunk: EntryChunk) => Promise<void>;
 
 /** Each call must settle before the next. After a rejection the file is incomplete, and the caller removes it. */
 export interface ZipWriter {
@@ -42,7 +42,7 @@ export function createZipWriter(
   const bufferedParts: Uint8Array[] = [];
   let offset = 0;
   let flushedOffset = 0;
-  let flushedAt = Date.now();
+  let processingMs = 0;
 
   function bufferBytes(bytes: Uint8Array) {
     bufferedParts.push(bytes);
@@ -52,12 +52,14 @@ export function createZipWriter(
   async function flushBuffer() {
     if (signal?.aborted) throw new Error(`Writing ${path} was aborted`);
     flushedOffset = offset;
+    processingMs = 0;
     await fileSystem.appendBytes(path, encodeRecord(bufferedParts.splice(0)));
-    flushedAt = Date.now();
   }
 
   const isFlushDue = () =>
-    offset - flushedOffset >= MAX_BUFFERED_BYTE_LENGTH || Date.now() - flushedAt >= MAX_FLUSH_INTERVAL_MS;
+    offset - flushedOffset >= MAX_BUFFERED_BYTE_LENGTH ||
+    processingMs >= MAX_PROCESSING_MS_PER_FLUSH ||
+    signal?.aborted;
 
   const createCompressor = (name: string): Pick<Deflate, 'push'> =>
     INCOMPRESSIBLE_NAME_PATTERN.test(name)
@@ -82,8 +84,10 @@ export function createZipWriter(
         entry.byteLength += bytes.length;
         for (let sliceOffset = 0; sliceOffset < bytes.length; sliceOffset += SLICE_BYTE_LENGTH) {
           const slice = bytes.subarray(sliceOffset, sliceOffset + SLICE_BYTE_LENGTH);
+          const startedAt = Date.now();
           entry.crc32 = updateCrc32(entry.crc32, slice);
           compressor.push(slice);
+          processingMs += Date.now() - startedAt;
           if (isFlushDue()) await flushBuffer();
         }
       };

@@ -2,6 +2,7 @@ import type {Services} from '..';
 import {decodeAdpcmBlock, getBlockPeak, getBlockSampleCount} from '../../../core/audio/adpcm';
 import {applyGain, computeGainEnvelope} from '../../../core/audio/gain';
 import {encodeWavHeader, getPcmBytes} from '../../../core/audio/wav';
+import {encodeRecord} from '../../../core/binaryRecord';
 import type {AudioPlayer} from '../AudioPlaybackService';
 import {tryRemovePath} from '../Storage/FileRemoval';
 import {createPlaintextDirectory} from '../Storage/PlaintextCache';
@@ -10,6 +11,8 @@ import type {RecordingReader, SegmentCursor} from './RecordingReader';
 /** The first window is short so that playback starts quickly; later ones are decoded while it plays. */
 const FIRST_WINDOW_DURATION_SEC = 15;
 const WINDOW_DURATION_SEC = 60;
+/** Each write costs a native round trip, but also returns to the event loop. */
+const BLOCKS_PER_WRITE = 10;
 
 /** Contiguous audio, decoded into a temporary file and ready to play. */
 export interface PlaybackWindow {
@@ -51,11 +54,14 @@ export function createPlaybackQueue(
     const gains = computeGainEnvelope(blocks.map(getBlockPeak), nextGain);
     nextGain = gains[blocks.length];
     const sampleCount = blocks.reduce((sum, block) => sum + getBlockSampleCount(block), 0);
-    await fileSystem.writeBytes(path, encodeWavHeader(sampleCount));
+    const parts = [encodeWavHeader(sampleCount)];
     for (let index = 0; index < blocks.length && !isClosed; index++) {
       const samples = decodeAdpcmBlock(blocks[index]);
       applyGain(samples, gains[index], gains[index + 1]);
-      await fileSystem.appendBytes(path, getPcmBytes(samples));
+      parts.push(getPcmBytes(samples));
+      if (parts.length > BLOCKS_PER_WRITE || index === blocks.length - 1) {
+        await fileSystem.appendBytes(path, encodeRecord(parts.splice(0)));
+      }
     }
   }
 

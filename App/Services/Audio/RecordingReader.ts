@@ -13,6 +13,8 @@ import {
 import {getRecording, getRecordingPath} from '../Storage/RecordingRepository';
 import type {ScopeStorage} from '../Storage/ScopeStorage';
 
+const READ_AHEAD_SEGMENT_COUNT = 7;
+
 export class RecordingError extends Error {
   override name = 'RecordingError';
   readonly kind: 'missing' | 'unsupported';
@@ -51,10 +53,20 @@ export async function openRecording(storage: ScopeStorage, recordingId: string):
   // A truncated last segment is dropped. Any earlier segment that the file lacks counts as damaged.
   const segmentCount = Math.max(storedSegmentCount, countSegments(recording.byteLength) - 1);
 
-  async function readSegment(segmentIndex: number) {
+  let buffer: {offset: number; bytes: Uint8Array} = {offset: 0, bytes: new Uint8Array(0)};
+
+  async function readSegment(segmentIndex: number, readAheadCount = 0) {
     if (segmentIndex >= storedSegmentCount) return null;
-    const bytes = await fileSystem.readBytes(path, getSegmentOffset(segmentIndex), SEGMENT_BYTE_LENGTH);
-    return decryptSegment(cipher, segmentIndex, bytes);
+    const offset = getSegmentOffset(segmentIndex);
+    if (offset < buffer.offset || offset >= buffer.offset + buffer.bytes.length) {
+      const endOffset = getSegmentOffset(Math.min(storedSegmentCount, segmentIndex + 1 + readAheadCount));
+      buffer = {offset, bytes: await fileSystem.readBytes(path, offset, endOffset - offset)};
+    }
+    return decryptSegment(
+      cipher,
+      segmentIndex,
+      buffer.bytes.subarray(offset - buffer.offset).subarray(0, SEGMENT_BYTE_LENGTH),
+    );
   }
 
   /** Binary search, on authenticated times only, for the last intact segment in or before `intervalIndex`. */
@@ -66,8 +78,10 @@ export async function openRecording(storage: ScopeStorage, recordingId: string):
       let intactIndex = probeIndex;
       let segment = await readSegment(intactIndex);
       while (!segment && intactIndex < highIndex) segment = await readSegment(++intactIndex);
-      if (segment && getIntervalIndex(segment.startSec) <= intervalIndex) lowIndex = intactIndex;
-      else highIndex = probeIndex - 1;
+      // An interval has at most one segment, so the distance in intervals also bounds the distance in segments.
+      const distance = segment ? intervalIndex - getIntervalIndex(segment.startSec) : -1;
+      if (distance >= 0) lowIndex = intactIndex;
+      highIndex = distance >= 0 ? Math.min(highIndex, intactIndex + distance) : probeIndex - 1;
     }
     return lowIndex;
   }
@@ -80,7 +94,7 @@ export async function openRecording(storage: ScopeStorage, recordingId: string):
 
       return async () => {
         while (segmentIndex < segmentCount && nextIntervalStartSec < endSec) {
-          const segment = await readSegment(segmentIndex++);
+          const segment = await readSegment(segmentIndex++, READ_AHEAD_SEGMENT_COUNT);
           const segmentStartSec = segment?.startSec ?? nextIntervalStartSec;
           nextIntervalStartSec = (getIntervalIndex(segmentStartSec) + 1) * SEGMENT_DURATION_SEC;
           if (!segment) return {startSec: segmentStartSec, blocks: [], isDamaged: true};

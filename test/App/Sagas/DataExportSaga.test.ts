@@ -103,7 +103,7 @@ test('low storage, a failed write and cancelling each share nothing and leave no
   expect((await runExport(app)).failure.message).toContain('Free about 2 MB');
 
   app.services.fileSystem.freeBytes = 1e9;
-  app.services.faults.failAtWrite(4);
+  app.services.faults.failAtWrite(3);
   expect((await runExport(app)).failure.message).toContain('could not be finished');
   await waitUntil(() => listCachedPaths(app).length === 0);
 

@@ -127,7 +127,7 @@ test('stops when a sync deletes the session', async () => {
 test('a failed write and a missing file each give their message', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const app = await startAppWithRecording({durationSec: 5});
-  app.services.faults.failAtWrite(4);
+  app.services.faults.failAtWrite(2);
   expect(await app.playToEnd()).toEqual([]);
   expect(await app.playToEnd()).toEqual([[0, 5]]);
   await app.services.fileSystem.removePath(app.path);
