@@ -1,7 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, type ReactNode} from 'react';
-import {BackHandler, Platform, ScrollView, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 
+import {useBackButton} from '../../Helpers/UseBackButton';
 import {useMapTheme} from '../../Theme/MapTheme';
 import {useStyles} from './MapScreenStyle';
 
@@ -17,16 +17,7 @@ export function MapPanel({label, children, onDismiss, onHeightChange}: MapPanelP
   const styles = useStyles();
   const theme = useMapTheme();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onDismiss();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onDismiss]),
-  );
+  useBackButton(onDismiss);
 
   return (
     <View
