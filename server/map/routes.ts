@@ -23,6 +23,9 @@ import {addMapPoint, withdrawMapPoints} from './points';
 import {loadCellDetail, loadCellsJson} from './queries';
 import {registerTileWorker} from './worker';
 
+// For a typical view, setting up a compression stream takes longer than compressing in one call.
+export const VIEW_COMPRESSION = {syncThreshold: 192 * 1024};
+
 /** A request with a token always revalidates, so that it sees the member's own changes. */
 function sendCacheableJson(reply: FastifyReply, json: string) {
   const {authorization, 'if-none-match': knownTags} = reply.request.headers;
@@ -80,6 +83,7 @@ export function registerMapRoutes(app: Server, {database}: ServerContext): void 
   app.get(
     '/map/cells',
     {
+      compress: VIEW_COMPRESSION,
       schema: {
         summary: 'List the cells, or roll-up tiles, in a bounding box',
         querystring: mapCellsQuerySchema,
