@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {CommonStyles, Sizes, usePalette} from '../Theme';
 import {formatDateTime, formatDuration, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
 import {getBackupStatus, joinDetails} from '../Helpers/SessionFormatting';
+import {SECONDS_PER_HOUR} from '../../core/report/localTime';
 import type {Session} from '../Models/Session';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -42,10 +43,10 @@ interface SessionRowProps {
 export function SessionRow({session, isSelected, onPress, onLongPress}: SessionRowProps) {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {id, startedAt, utcOffsetMinutes, band, note} = session;
+  const {id, startedAt, utcOffsetMinutes, durationSec, band, note} = session;
   const statuses = listStatuses(session);
   const backupStatus = getBackupStatus(session);
-  const duration = formatDuration(session.durationSec);
+  const duration = formatDuration(durationSec < SECONDS_PER_HOUR ? durationSec : durationSec - (durationSec % 60));
   const labelParts = [
     formatDateTime(startedAt, utcOffsetMinutes),
     duration,
