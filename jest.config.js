@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/jest/esbuildTransformer.js';
 
 const commonOptions = {
@@ -9,7 +11,8 @@ const commonOptions = {
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  // More workers could exceed PostgreSQL's default limit of 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...commonOptions,

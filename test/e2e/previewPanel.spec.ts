@@ -65,4 +65,11 @@ test('the control panel drives the app in its frame', async ({page, context, ser
     await selectOption('Network', 'Offline');
     await expect.poll(isServerReachable).toBe(false);
   });
+
+  await test.step('a reset, which empties History', async () => {
+    page.once('dialog', dialog => dialog.accept());
+    await Promise.all([page.waitForEvent('load'), page.getByRole('button', {name: 'Reset the app'}).click()]);
+    await phone.getByRole('tab', {name: 'History'}).click();
+    await expect(phone.getByText('No measurements yet')).toBeVisible();
+  });
 });

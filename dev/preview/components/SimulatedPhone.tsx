@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {useColorScheme, View} from 'react-native';
+import {useColorScheme} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {AppText} from '../../../App/Components/AppText';
 import {CommonStyles, DarkPalette, LightPalette, PaletteContext, Spacing} from '../../../App/Theme';
@@ -12,7 +13,7 @@ export function SimulatedPhone({children}: {children: ReactNode}) {
   const notice = useSimulatedSoundNotice();
   return (
     <PaletteContext value={palette}>
-      <View style={{height: '100%', overflow: 'hidden', backgroundColor: palette.background}}>
+      <SafeAreaProvider style={{height: '100%', overflow: 'hidden', backgroundColor: palette.background}}>
         {notice && (
           <AppText
             testID="simulated-sound-notice"
@@ -25,7 +26,7 @@ export function SimulatedPhone({children}: {children: ReactNode}) {
         )}
         {children}
         <SystemSettingsDialog />
-      </View>
+      </SafeAreaProvider>
     </PaletteContext>
   );
 }
