@@ -1,4 +1,5 @@
-const TIME_SLICE_MS = 8;
+/** React Native runs a timer on the next frame at the earliest, so a slice fills most of one frame. */
+const TIME_SLICE_MS = 13;
 
 /** Returns a function to await between short steps. It yields to the event loop when due, and rejects once aborted. */
 export function createTimeSlicer(signal?: AbortSignal) {
