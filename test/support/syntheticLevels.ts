@@ -1,7 +1,7 @@
 import type {LevelSeries} from '../../core/acoustics/levelSeries';
 import {createRandom} from '../../dev/sound/random';
 
-export interface NoiseSource {
+interface NoiseSource {
   startSec: number;
   endSec: number;
   levelDb: number;

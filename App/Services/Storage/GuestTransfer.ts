@@ -55,22 +55,28 @@ async function copyVerifiedSamples(guest: ScopeStorage, transaction: SqlExecutor
   if (matches.length === 0) throw new Error(`The copied samples of session ${sessionId} differ from the original`);
 }
 
-async function copySessionRows(guest: ScopeStorage, account: ScopeStorage, transaction: SqlExecutor, session: Session) {
-  const {id, note, reportTag} = session;
-  const [copy] = await sessionTable.readRecords(transaction, 'WHERE id = ?', [id]);
-  if (copy && copy.deletedAt !== null) return;
-  if (!copy) {
-    await sessionTable.writeRecord(transaction, {...stampCopy(account, session), accountScope: account.accountScope});
-    await copyVerifiedSamples(guest, transaction, id);
-  } else if (session.updatedAt > copy.updatedAt) {
-    await applySessionChanges(account, transaction, id, {note, reportTag});
-  }
-  await copyDiaryEntries(account, transaction, await listSessionDiaryEntries(guest.database, [id]));
-}
-
 const copySessions = (guest: ScopeStorage, account: ScopeStorage, sessions: Session[]) =>
   account.database.runTransaction(async transaction => {
-    for (const session of sessions) await copySessionRows(guest, account, transaction, session);
+    const copies = await sessionTable.readRecords(transaction, 'WHERE id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(sessions.map(session => session.id)),
+    ]);
+    const copiedIds: string[] = [];
+    for (const session of sessions) {
+      const {id, note, reportTag} = session;
+      const copy = copies.find(candidate => candidate.id === id);
+      if (copy && copy.deletedAt !== null) continue;
+      if (!copy) {
+        await sessionTable.writeRecord(transaction, {
+          ...stampCopy(account, session),
+          accountScope: account.accountScope,
+        });
+        await copyVerifiedSamples(guest, transaction, id);
+      } else if (session.updatedAt > copy.updatedAt) {
+        await applySessionChanges(account, transaction, id, {note, reportTag});
+      }
+      copiedIds.push(id);
+    }
+    await copyDiaryEntries(account, transaction, await listSessionDiaryEntries(guest.database, copiedIds));
   });
 
 async function copyRecordedSession(guest: ScopeStorage, account: ScopeStorage, session: Session, recordingId: string) {

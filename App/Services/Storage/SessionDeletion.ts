@@ -6,13 +6,19 @@ import type {ScopeStorage} from './ScopeStorage';
 import {listSessionsByIds} from './SessionQueries';
 import {sessionTable} from './SessionTable';
 
-/** Deletes the rows that belong to a session, but not the session's own row. */
-export async function deleteSessionDependants(storage: ScopeStorage, transaction: SqlExecutor, sessionId: string) {
-  await transaction.query('DELETE FROM session_samples WHERE session_id = ?', [sessionId]);
-  await deleteRecordingRows(transaction, sessionId);
-  for (const entry of await listSessionDiaryEntries(transaction, [sessionId])) {
+async function deleteSamplesAndEntries(storage: ScopeStorage, transaction: SqlExecutor, sessionIds: readonly string[]) {
+  await transaction.query('DELETE FROM session_samples WHERE session_id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(sessionIds),
+  ]);
+  for (const entry of await listSessionDiaryEntries(transaction, sessionIds)) {
     await diaryTable.deleteRecord(storage, transaction, entry);
   }
+}
+
+/** Deletes the rows that belong to a session, but not the session's own row. */
+export async function deleteSessionDependants(storage: ScopeStorage, transaction: SqlExecutor, sessionId: string) {
+  await deleteSamplesAndEntries(storage, transaction, [sessionId]);
+  await deleteRecordingRows(transaction, sessionId);
 }
 
 /** Call after the commit. A file that remains has lost its key, and is removed as an orphan at the next launch. */
@@ -27,8 +33,9 @@ export async function removeSessionAudio(storage: ScopeStorage, {recordingId}: S
 export async function deleteSessions(storage: ScopeStorage, ids: readonly string[]): Promise<void> {
   const deletedSessions = await storage.database.runTransaction(async transaction => {
     const sessions = await listSessionsByIds(transaction, ids);
+    await deleteSamplesAndEntries(storage, transaction, ids);
     for (const session of sessions) {
-      await deleteSessionDependants(storage, transaction, session.id);
+      if (session.recordingId) await deleteRecordingRows(transaction, session.id);
       await sessionTable.deleteRecord(storage, transaction, session);
     }
     return sessions;
