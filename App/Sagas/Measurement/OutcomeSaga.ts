@@ -1,10 +1,11 @@
 import {call, put, select, take} from 'typed-redux-saga';
 
 import {MAX_NOTE_LENGTH} from '../../../core/contracts/sessionLimits';
-import {countCharacters} from '../../../core/contracts/text';
+import {countCharacters, truncateText} from '../../../core/contracts/text';
 import {i18n} from '../../Localization';
 import type {Session} from '../../Models/Session';
 import {queueSessionShare} from '../../Services/Storage/MapSharingRepository';
+import {updateSession} from '../../Services/Storage/SessionRepository';
 import {setNote, setShouldShare} from '../../Stores/Measurement/Actions';
 import {selectShouldShare} from '../../Stores/Measurement/Selectors';
 import {notifyDataChange, setForeground, showToast} from '../../Stores/Runtime/Actions';
@@ -28,19 +29,32 @@ function* shareSessions(run: MeasurementRun, sessions: Session[]) {
   return areAllQueued;
 }
 
+/** The note can change after the last session has ended, as while a night is interrupted. Returns whether it is stored. */
+function* storeNote(run: MeasurementRun, session: Session) {
+  const note = truncateText(run.note, MAX_NOTE_LENGTH);
+  try {
+    return note === session.note || (yield* call(updateSession, run.storage, session.id, {note})) !== null;
+  } catch (error) {
+    yield* reportFailure(i18n.t('common.saveFailed'), error);
+    return false;
+  }
+}
+
 /** Applies the user's choices to the saved sessions and says what happened. */
 export function* announceOutcome(run: MeasurementRun) {
   const sessions = getSavedSessions(run);
-  const lastResult = run.saveQueue.results.at(-1);
+  const [firstResult] = run.saveQueue.results;
   if (sessions.length === 0) {
     if (run.night) yield* put(updateSettings({unseenNight: null}));
-    if (typeof lastResult === 'string')
-      yield* put(showToast({severity: 'info', message: i18n.t(`measure.notices.${lastResult}`)}));
+    if (typeof firstResult === 'string')
+      yield* put(showToast({severity: 'info', message: i18n.t(`measure.notices.${firstResult}`)}));
     return;
   }
 
   const notices: string[] = [];
-  const {endReason} = sessions[sessions.length - 1];
+  const lastSession = sessions[sessions.length - 1];
+  const {endReason} = lastSession;
+  const isNoteStored = yield* storeNote(run, lastSession);
   if (!run.night && (endReason === 'interruption' || endReason === 'max_duration')) {
     notices.push(i18n.t(`measure.notices.${endReason}`));
   }
@@ -51,7 +65,7 @@ export function* announceOutcome(run: MeasurementRun) {
   }
   // An overlong note stays in the field, since only its beginning was saved.
   if (countCharacters(run.note) > MAX_NOTE_LENGTH) notices.push(i18n.t('measure.notices.noteTruncated'));
-  else yield* put(setNote(''));
+  else if (isNoteStored) yield* put(setNote(''));
   yield* put(setShouldShare(false));
   yield* put(notifyDataChange({origin: 'local'}));
   if (notices.length > 0) yield* put(showToast({severity: 'info', message: notices.join(' ')}));

@@ -59,8 +59,13 @@ export function createSessionChain(options: SessionChainOptions) {
     return eventDetector.addSecond(Math.round(laeqDb * 10), Math.round(lafmaxDb * 10)) || isInitialNoise;
   }
 
-  function addSecond(second: MeterSecond) {
-    if (isEventSecond(second)) {
+  /** A night can resume while a call still mutes the microphone. Those zeros must not become its background. */
+  const isAwaitingSound = () => endsAt !== null && zeroSecondCount === elapsedSec;
+
+  function addSecond(meteredSecond: MeterSecond) {
+    // After zeros, the Fast detector rises from zero as in the meter's first second.
+    const second = isAwaitingSound() ? {...meteredSecond, lafminDb: null} : meteredSecond;
+    if (!second.isAllZero && isEventSecond(second)) {
       lastEventSec = elapsedSec;
       session.writer.recorder?.markEventSecond(elapsedSec - session.startSec);
     }
@@ -85,7 +90,7 @@ export function createSessionChain(options: SessionChainOptions) {
         meter.process(block);
         if (zeroSecondCount >= CAPTURE_TIMEOUT_SEC) return 'interruption';
         if (elapsedSec === totalDurationSec) return endsAt === null ? 'max_duration' : 'scheduled_end';
-        if (elapsedSec === session.endSec) {
+        if (elapsedSec === session.endSec || (isAwaitingSound() && elapsedSec > session.startSec)) {
           endSession('continued');
           session = beginSession();
         }

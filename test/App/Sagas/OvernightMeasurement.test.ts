@@ -1,7 +1,7 @@
 import {openRecording} from '../../../App/Services/Audio/RecordingReader';
 import {findRecordedRanges} from '../../../App/Services/Audio/WavExport';
 import {getLevelSeries} from '../../../App/Services/Storage/SessionRepository';
-import {startNight} from '../../../App/Stores/Measurement/Actions';
+import {setNote, startNight} from '../../../App/Stores/Measurement/Actions';
 import {setForeground} from '../../../App/Stores/Runtime/Actions';
 import {encodeSeconds, decodeLevelSeries} from '../../../core/acoustics/levelSeries';
 import {createMeter} from '../../../core/acoustics/meter';
@@ -110,4 +110,22 @@ it('refuses a night longer than 12 h', async () => {
   await waitForMeasurementStatus(app, 'idle');
   expect(app.toastMessages).toEqual([expect.stringContaining('more than 12 hours')]);
   expect(app.services.audioCapture.startCount).toBe(0);
+});
+
+it('starts its session at the first sound, since muted seconds would become the background', async () => {
+  const app = await startNightApp(3600, 'events');
+  app.microphone.emitSamples(new Int16Array(6 * 48_000));
+  await app.microphone.emitTone({levelDb: 33, durationSec: 8, chunkDurationSec: 1});
+  expect(await endMeasurement(app)).toMatchObject([
+    {startedAt: NIGHT_STARTED_AT + 6000, durationSec: 8, minDb: expect.closeTo(33, -0.5), recordingId: null},
+  ]);
+});
+
+it('saves a note that is typed while the night waits for the microphone', async () => {
+  const app = await startNightApp(3600);
+  await app.microphone.emitTone({durationSec: 5});
+  app.microphone.emitInterruption();
+  await waitUntil(async () => (await readSessions(app)).length === 1);
+  app.dispatch(setNote('Woken at three'));
+  expect(await endMeasurement(app)).toMatchObject([{note: 'Woken at three'}]);
 });
