@@ -1,6 +1,7 @@
 import {findMaxDb} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
 import type {LevelSeries} from '../acoustics/levelSeries';
+import {convertLevelToEnergy} from '../acoustics/statistics';
 import {computeMeanLevel, sumEnergy} from './levelSums';
 import {getLocalSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR, splitIntoBuckets} from './localTime';
 import type {ReportSession} from './reportTypes';
@@ -25,11 +26,18 @@ export function createCalendarAggregator() {
     /** Call in order of `startedAt`. Days take every second, like a session's statistics; hours take `includedRanges`. */
     addSession(session: ReportSession, {laeq, lafmax}: LevelSeries, includedRanges: readonly SecondRange[]) {
       const originSec = getLocalSeconds(session);
+      // A whole session counts as its table row does: with its rounded average and its unfinished last second.
+      const isWhole = ({startSec, endSec}: SecondRange) => endSec - startSec === laeq.length;
+      const getEnergy = (range: SecondRange) =>
+        isWhole(range) ? laeq.length * convertLevelToEnergy(session.avgLeqDb) : sumEnergy(laeq, range);
       for (const part of splitIntoBuckets({startSec: 0, endSec: laeq.length}, originSec, SECONDS_PER_DAY)) {
         const sums = sumsByDay.get(part.bucketIndex) ?? {energy: 0, durationSec: 0, maxDb: 0};
-        sums.energy += sumEnergy(laeq, part);
+        sums.energy += getEnergy(part);
         sums.durationSec += part.endSec - part.startSec;
-        sums.maxDb = Math.max(sums.maxDb, findMaxDb(lafmax, part.startSec, part.endSec));
+        sums.maxDb = Math.max(
+          sums.maxDb,
+          isWhole(part) ? session.maxDb : findMaxDb(lafmax, part.startSec, part.endSec),
+        );
         sumsByDay.set(part.bucketIndex, sums);
       }
 
@@ -41,13 +49,18 @@ export function createCalendarAggregator() {
         hour.maxDb = Math.max(hour.maxDb, findMaxDb(lafmax, startSec, endSec));
         hour.measuredSec += Math.max(0, endSec - Math.max(startSec, overlapSec));
         hourlyLevels.set(bucketIndex, hour);
-        includedSums.energy += sumEnergy(laeq, {startSec, endSec});
-        includedSums.durationSec += endSec - startSec;
+      }
+      for (const range of includedRanges) {
+        includedSums.energy += getEnergy(range);
+        includedSums.durationSec += range.endSec - range.startSec;
       }
       coveredUntil = Math.max(coveredUntil, session.endedAt);
     },
 
     hourlyLevels,
+
+    /** Seconds that two phones measured count once. */
+    getIncludedDuration: () => [...hourlyLevels.values()].reduce((sum, hour) => sum + hour.measuredSec, 0),
 
     /** Null when every second is excluded. */
     getIncludedLeq: () =>

@@ -5,6 +5,12 @@ import type {ReportEvent, ReportSession} from './reportTypes';
 
 const WORST_EVENT_COUNT = 5;
 
+/** Removes and returns the events that no session from `nextStartedAt` on can extend. */
+function takeClosedEvents(events: TimedEvent[], nextStartedAt: number): TimedEvent[] {
+  const openIndex = events.findIndex(event => nextStartedAt - event.endedAt < MIN_EVENT_GAP_SEC * 1000);
+  return events.splice(0, openIndex < 0 ? events.length : openIndex);
+}
+
 /** Joins events across sessions as they arrive, so that no step handles more than one session's events. */
 export function createEventAggregator(onEvent: (event: ReportEvent) => void) {
   const utcOffsetBySessionId = new Map<string, number>();
@@ -12,6 +18,7 @@ export function createEventAggregator(onEvent: (event: ReportEvent) => void) {
   const events: ReportEvent[] = [];
   const worstEvents: ReportEvent[] = [];
   let pendingEvents: TimedEvent[] = [];
+  let pendingExcludedEvents: TimedEvent[] = [];
   let excludedEventCount = 0;
 
   function commitEvent(timedEvent: TimedEvent) {
@@ -29,14 +36,16 @@ export function createEventAggregator(onEvent: (event: ReportEvent) => void) {
   return {
     addSession(session: ReportSession, sessionEvents: TimedEvent[]) {
       utcOffsetBySessionId.set(session.id, session.utcOffsetMinutes);
-      excludedEventCount += sessionEvents.filter(event => event.isExcluded).length;
       pendingEvents = joinEvents(pendingEvents.concat(sessionEvents));
+      const excludedEvents = sessionEvents
+        .filter(event => event.isExcluded)
+        .map(event => ({...event, isExcluded: false}));
+      pendingExcludedEvents = joinEvents(pendingExcludedEvents.concat(excludedEvents));
     },
 
-    /** Commits the events that no session from `nextStartedAt` on can extend. */
     commitEvents(nextStartedAt: number) {
-      const openIndex = pendingEvents.findIndex(event => nextStartedAt - event.endedAt < MIN_EVENT_GAP_SEC * 1000);
-      pendingEvents.splice(0, openIndex < 0 ? pendingEvents.length : openIndex).forEach(commitEvent);
+      takeClosedEvents(pendingEvents, nextStartedAt).forEach(commitEvent);
+      excludedEventCount += takeClosedEvents(pendingExcludedEvents, nextStartedAt).length;
     },
 
     getSummary: () => ({events, worstEvents, excludedEventCount, dailyLoudestEvents: [...loudestEventByDay.values()]}),

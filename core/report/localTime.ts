@@ -10,6 +10,12 @@ export interface SessionStart {
   utcOffsetMinutes: number;
 }
 
+/** Unix milliseconds. `endedAt` is exclusive. */
+export interface Interval {
+  startedAt: number;
+  endedAt: number;
+}
+
 /** Minutes after local midnight. It crosses midnight when `endMinute` is not after `startMinute`. */
 export interface DailyPeriod {
   startMinute: number;
@@ -23,6 +29,15 @@ export const getLocalSeconds = ({startedAt, utcOffsetMinutes}: SessionStart): nu
 /** Days since 1970-01-01 on the local calendar. */
 export const getLocalDayNumber = (start: SessionStart): number => Math.floor(getLocalSeconds(start) / SECONDS_PER_DAY);
 
+export const hasOverlap = (first: Interval, second: Interval): boolean =>
+  first.startedAt < second.endedAt && second.startedAt < first.endedAt;
+
+/** The seconds of `session` that `interval` covers. */
+export const getSecondRange = (session: Interval, {startedAt, endedAt}: Interval): SecondRange => ({
+  startSec: Math.max(0, Math.floor((startedAt - session.startedAt) / 1000)),
+  endSec: Math.ceil((Math.min(endedAt, session.endedAt) - session.startedAt) / 1000),
+});
+
 /** Cuts `range` wherever `originSec` plus the offset is a multiple of `bucketDurationSec`. */
 export function splitIntoBuckets(range: SecondRange, originSec: number, bucketDurationSec: number) {
   const parts: (SecondRange & {bucketIndex: number})[] = [];
@@ -35,10 +50,13 @@ export function splitIntoBuckets(range: SecondRange, originSec: number, bucketDu
   return parts;
 }
 
+export const getPeriodDurationSec = ({startMinute, endMinute}: DailyPeriod): number =>
+  60 * (endMinute - startMinute + (endMinute > startMinute ? 0 : MINUTES_PER_DAY));
+
 /** The parts of `range` inside `period`. `dayNumber` is the local day on which that occurrence of the period began. */
-export function intersectWithPeriod(range: SecondRange, session: SessionStart, {startMinute, endMinute}: DailyPeriod) {
-  const originSec = getLocalSeconds(session) - startMinute * 60;
-  const periodDurationSec = 60 * (endMinute - startMinute + (endMinute > startMinute ? 0 : MINUTES_PER_DAY));
+export function intersectWithPeriod(range: SecondRange, session: SessionStart, period: DailyPeriod) {
+  const originSec = getLocalSeconds(session) - period.startMinute * 60;
+  const periodDurationSec = getPeriodDurationSec(period);
   return splitIntoBuckets(range, originSec, SECONDS_PER_DAY)
     .map(({bucketIndex: dayNumber, startSec, endSec}) => ({
       dayNumber,

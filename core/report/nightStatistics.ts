@@ -61,9 +61,13 @@ export function createNightAggregator() {
           night.maxDb = Math.max(night.maxDb, maxDb);
         }
       }
+      // An event that begins in the evening may have been loud only then.
+      for (const night of nightsByDay.values()) night.isDisturbed &&= night.maxDb >= DISTURBANCE_LEVEL_DB;
       // Noise that is steady from Start to Stop is no event, but it can exceed a limit.
       for (const result of limitResults.filter(({period}) => period.name === 'night')) {
-        for (const night of result.exceededDayNumbers.map(getNight)) {
+        const dayOffset = result.period.startMinute < NIGHT_PERIOD.endMinute ? -1 : 0;
+        for (const dayNumber of result.exceededDayNumbers) {
+          const night = getNight(dayNumber + dayOffset);
           night.exceededLimitCount += 1;
           night.isDisturbed = true;
         }

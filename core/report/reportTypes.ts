@@ -1,8 +1,10 @@
 import type {LabelledInterval} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
 import type {SessionInterval, TimedEvent} from '../acoustics/eventTimeline';
+import type {LevelSeries} from '../acoustics/levelSeries';
 import type {LevelCalibration, LevelStatistics} from '../acoustics/statistics';
 import type {CalibrationMethod} from '../contracts/enums';
+import type {LimitProfile} from './limits/limitProfiles';
 import type {SessionStart} from './localTime';
 
 export interface ReportSession extends SessionInterval, SessionStart, LevelStatistics, LevelCalibration {
@@ -18,6 +20,20 @@ export interface ReportDiaryEntry extends LabelledInterval, SessionStart {
   createdAt: number;
 }
 
+export interface AnalysisRequest {
+  /** In order of `startedAt`, and not empty. */
+  sessions: ReportSession[];
+  /** Unselected earlier sessions of the same nights, in order of `startedAt`. They supply only a background. */
+  precedingSessions: readonly SessionInterval[];
+  /** Entries of other sessions still label and exclude, but are not printed. */
+  entries: readonly ReportDiaryEntry[];
+  profiles: readonly LimitProfile[];
+  thresholdDb: number;
+  loadSeries(sessionId: string): Promise<LevelSeries>;
+  /** Awaited after each short step, with the progress from 0 to 1, so that the caller can yield to the event loop. */
+  onStep(progress: number): Promise<void>;
+}
+
 export type ReportEvent = TimedEvent & SessionStart;
 
 /** A line of the printed diary. `maxDb` is null without a measurement, and `createdAt` for a detected event. */
@@ -30,6 +46,8 @@ export interface DiaryRow extends Omit<ReportDiaryEntry, 'id' | 'kind' | 'isExcl
 export interface Clip extends SecondRange, SessionStart {
   id: string;
   sessionId: string;
+  /** The whole noise that the clip is an excerpt of. It holds no excluded second. */
+  noiseRange: SecondRange;
   peakSec: number;
   maxDb: number;
 }

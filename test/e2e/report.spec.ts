@@ -128,7 +128,7 @@ test('five bouts of footsteps in a quiet hour exceed both Korean impact limits i
       'Impact, maximum, 3 times in an hour Night 22:00–06:00 52 56.0 Exceeded on 1 of 1 night',
       'Airborne, 5-minute average Night 22:00–06:00 40 38.6 Not exceeded (1 night)',
       'Impact, 1-minute average Day 06:00–22:00 39 – Not assessed: not measured',
-      'Loudest moment Quiet 22:00–07:00 56.5 56.0 Not exceeded (1 day)',
+      'Loudest moment Night 22:00–07:00 56.5 56.0 Not exceeded (1 night)',
     ]),
   );
   expect(pages.flat()).toContain('Mon 5 Jan 2026 23:30:00 1 h 35.3 56.0 28.0 Quiet 0 0.0 dB No');

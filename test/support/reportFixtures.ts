@@ -1,8 +1,8 @@
 import type {LevelSeries} from '../../core/acoustics/levelSeries';
 import {createLevelAccumulator} from '../../core/acoustics/statistics';
-import {analyseReport, type AnalysisRequest} from '../../core/report/analyseReport';
+import {analyseReport} from '../../core/report/analyseReport';
 import {KOREA_PROFILE, WHO_PROFILE} from '../../core/report/limits/limitProfiles';
-import type {ReportDiaryEntry, ReportSession} from '../../core/report/reportTypes';
+import type {AnalysisRequest, ReportDiaryEntry, ReportSession} from '../../core/report/reportTypes';
 
 export type SampledSession = ReportSession & {series: LevelSeries};
 
@@ -60,6 +60,7 @@ export function analyseSessions(sessions: SampledSession[], request: Partial<Ana
   const seriesById = new Map(sessions.map(session => [session.id, session.series]));
   return analyseReport({
     sessions,
+    precedingSessions: [],
     entries: [],
     profiles: [WHO_PROFILE, KOREA_PROFILE],
     thresholdDb: 10,

@@ -26,11 +26,15 @@ export function ReportOverview({analysis, range, details}: ReportOverviewProps) 
   return (
     <>
       <InfoCard title={formatDateRange(range)}>
-        <InfoRow label={t('report.figures.nightCount')} value={String(nights.length)} />
-        <InfoRow
-          label={t('report.figures.disturbedNightCount')}
-          value={String(nights.filter(night => night.isDisturbed).length)}
-        />
+        {nights.length > 0 && (
+          <>
+            <InfoRow label={t('report.figures.nightCount')} value={String(nights.length)} />
+            <InfoRow
+              label={t('report.figures.disturbedNightCount')}
+              value={String(nights.filter(night => night.isDisturbed).length)}
+            />
+          </>
+        )}
         <InfoRow testID="report-event-count" label={t('report.figures.eventCount')} value={String(events.length)} />
         {worstEvents.length > 0 && (
           <InfoRow label={t('report.preview.loudestEvent')} value={formatLevelWithUnit(worstEvents[0].maxDb)} />

@@ -31,7 +31,7 @@ function SessionTableRow({session}: {session: ReportSession}) {
     <View
       accessible
       role="group"
-      aria-label={[start, ...levelLabels, details].join(', ')}
+      aria-label={[start, ...levelLabels, details, session.note].filter(Boolean).join(', ')}
       testID="report-row"
       style={styles.tableRow}
     >
@@ -52,6 +52,7 @@ function SessionTableRow({session}: {session: ReportSession}) {
       <AppText variant="small" colour="secondaryText">
         {details}
       </AppText>
+      {session.note !== '' && <AppText variant="small">{session.note}</AppText>}
     </View>
   );
 }

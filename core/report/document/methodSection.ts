@@ -21,7 +21,7 @@ export function describeCalibrations(sessions: readonly ReportSession[], {t, for
 
 export function addMethod({layout, text, analysis}: DocumentContext) {
   const {t} = text;
-  const {sessions, totals, thresholdDb, excludedEventCount, limitResults} = analysis;
+  const {sessions, totals, thresholdDb, excludedEventCount, excludedSec, limitResults} = analysis;
   const utcOffsets = Array.from(
     new Set(sessions.map(session => session.utcOffsetMinutes)),
     minutes => `UTC${formatIsoTime(0, minutes).slice(-6)}`,
@@ -34,9 +34,11 @@ export function addMethod({layout, text, analysis}: DocumentContext) {
       t('report.document.method.clipping', {duration: text.formatDuration(totals.clippedSecondCount)}),
     );
   }
-  layout.addParagraph(
-    `${t('report.document.method.events', {thresholdDb})} ${t('report.document.method.exclusions', {count: excludedEventCount})}`,
-  );
+  const exclusions = t(`report.document.method.${excludedSec > 0 ? 'exclusions' : 'noExclusions'}`, {
+    count: excludedEventCount,
+    duration: text.formatDuration(excludedSec),
+  });
+  layout.addParagraph(`${t('report.document.method.events', {thresholdDb})} ${exclusions}`);
   if (limitResults.length === 0) return;
   const sources = Array.from(new Set(limitResults.map(result => result.profileId)), id => {
     const [name, source, scope] = ['name', 'source', 'scope'].map(field => t(`limits.profiles.${id}.${field}`));

@@ -67,7 +67,8 @@ export function createPageLayout() {
     addParagraph(text: string) {
       for (const lines = wrapParagraph(text); lines.length > 0;) {
         const availableHeight = remainingHeight - getLeadingHeight() - TEXT_METRICS.spacing;
-        const lineCount = Math.floor(availableHeight / TEXT_METRICS.lineHeight);
+        let lineCount = Math.floor(availableHeight / TEXT_METRICS.lineHeight);
+        if (lineCount < lines.length) lineCount = Math.min(lineCount, lines.length - MIN_SPLIT_LINE_COUNT);
         if (lineCount < Math.min(lines.length, MIN_SPLIT_LINE_COUNT)) startPage();
         else addBlock(createParagraph(lines.splice(0, lineCount), ''));
       }

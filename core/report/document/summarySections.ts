@@ -1,8 +1,9 @@
 import {findClipNumbers} from '../clipCandidates';
 import type {DiaryRow} from '../reportTypes';
 import {createColumn, DATE_PATTERN, NO_VALUE, TIME_PATTERN, type DocumentContext} from './documentContext';
+import {addFindings} from './findingsSection';
 import {html} from './markup';
-import {FIGURES_HEIGHT, TITLE_HEIGHT} from './stylesheet';
+import {TITLE_HEIGHT} from './stylesheet';
 import {startTable} from './table';
 
 const PARTY_FIELDS = ['recipient', 'complainantName', 'unitLabel', 'contact', 'noiseSource'] as const;
@@ -45,41 +46,13 @@ function addTitle({layout, text: {t}, period, details}: DocumentContext) {
   for (const field of PARTY_FIELDS) if (details[field]) addRow([t(`report.document.parties.${field}`), details[field]]);
 }
 
-function addFindings({layout, text, analysis}: DocumentContext) {
-  const {t, formatLevel} = text;
-  const {nights, events, worstEvents, backgroundDb, includedLeqDb, totals, limitResults, sessions} = analysis;
-  const [worstEvent] = worstEvents;
-  const figures = {
-    nightCount: nights.length,
-    disturbedNightCount: nights.filter(night => night.isDisturbed).length,
-    eventCount: events.length,
-    loudestEventDb: worstEvent ? formatLevel(worstEvent.maxDb) : NO_VALUE,
-    backgroundDb: backgroundDb === null ? NO_VALUE : formatLevel(backgroundDb),
-  };
-  const boxes = Object.entries(figures).map(
-    ([name, value]) => html`<div><b>${value}</b>${t(`report.figures.${name}`)}</div>`,
-  );
-  layout.addBlock({markup: html`<div class="figures">${boxes}</div>`, height: FIGURES_HEIGHT});
-
-  const duration = text.formatDuration(totals.durationSec - totals.overlapSec);
-  const isCalibrated = sessions.every(session => session.calibrationMethod !== 'none');
-  const sentences = [t('report.document.findings.measured', {duration, context: isCalibrated ? 'calibrated' : ''})];
-  if (includedLeqDb !== null)
-    sentences.push(t('report.document.findings.average', {level: formatLevel(includedLeqDb)}));
-  if (worstEvent && backgroundDb !== null) {
-    const excessDb = Math.round(worstEvent.maxDb - backgroundDb);
-    sentences.push(t('report.document.findings.events', {count: events.length, excessDb}));
-  }
-  const exceededCount = limitResults.filter(result => result.status === 'exceeded').length;
-  if (exceededCount > 0) sentences.push(t('report.document.findings.limits', {count: exceededCount}));
-  layout.addParagraph(sentences.join(' '));
-}
-
 function addWorstEvents(context: DocumentContext) {
   const {layout, text, analysis} = context;
   layout.addHeading(text.t('report.worstEvents'));
-  if (analysis.worstEvents.length === 0)
-    layout.addParagraph(text.t('report.noEvents', {thresholdDb: analysis.thresholdDb}));
+  if (analysis.worstEvents.length === 0) {
+    const key = analysis.excludedSec > 0 ? 'report.noOtherEvents' : 'report.noEvents';
+    layout.addParagraph(text.t(key, {thresholdDb: analysis.thresholdDb}));
+  }
   const addIncident = startIncidentTable(context);
   for (const event of analysis.worstEvents) addIncident(event);
 }

@@ -1,4 +1,5 @@
-import type {DailyPeriod} from '../localTime';
+import {MAX_NIGHT_DURATION_SEC} from '../../contracts/sessionLimits';
+import {getPeriodDurationSec, type DailyPeriod} from '../localTime';
 
 export const LIMIT_PROFILE_IDS = ['who1999', 'korea2023', 'custom'] as const;
 export type LimitProfileId = (typeof LIMIT_PROFILE_IDS)[number];
@@ -61,8 +62,15 @@ export const KOREA_PROFILE: LimitProfile = {
   ],
 };
 
+/** Whether `period` includes 03:00 and is no longer than a night. */
+function isNightPeriod(period: DailyPeriod): boolean {
+  const durationSec = getPeriodDurationSec(period);
+  return durationSec <= MAX_NIGHT_DURATION_SEC && getPeriodDurationSec({...period, endMinute: 3 * 60}) <= durationSec;
+}
+
 export function createCustomProfile({startMinute, endMinute, averageLimitDb, maxLimitDb}: CustomLimits): LimitProfile {
-  const period = {name: 'quietHours', startMinute, endMinute} as const;
+  const name = isNightPeriod({startMinute, endMinute}) ? 'night' : 'quietHours';
+  const period = {name, startMinute, endMinute} as const;
   return {
     id: 'custom',
     rules: [

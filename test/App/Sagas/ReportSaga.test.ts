@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import {insertDiaryEntry} from '../../../App/Services/Storage/DiaryRepository';
 import {listReports, readReportPdf} from '../../../App/Services/Storage/ReportRepository';
 import {deleteSession} from '../../../App/Services/Storage/SessionDeletion';
+import {startNight} from '../../../App/Stores/Measurement/Actions';
 import {
   cancelExport,
   deleteSavedReport,
@@ -26,6 +27,7 @@ import {
   selectSavedReports,
 } from '../../../App/Stores/Reports/Selectors';
 import {insertSampleSessions} from '../../../dev/seed/sampleSessions';
+import {beginMeasurement, endMeasurement} from '../../support/measurement';
 import {startTestApp} from '../../support/startTestApp';
 import {crashAtEveryWrite} from '../../support/storage';
 
@@ -165,4 +167,56 @@ it('includes unmeasured entries of the range, keeps formulas as text and omits d
   expect(Object.keys(files).filter(name => name.startsWith('clips/'))).toEqual([]);
   expect(app.toastMessages).toEqual([expect.stringContaining('2 clips were left out')]);
   expect(String(app.services.pdf.renderedHtml)).toMatch(/Not measured; written .*=1\+1/);
+});
+
+it('states steady daytime noise, excluded time and partial calibration on the first page', async () => {
+  const event = {startSec: 30, durationSec: 3, levelDb: 42};
+  const samples = [
+    {durationSec: 1800, levelDb: 63, calibrationMethod: 'manual'},
+    {levelDb: 28, events: [event]},
+    {levelDb: 28, events: [{...event, diaryEntry: {isExcluded: true}}]},
+  ];
+  const app = await openBuilder(
+    samples.map((sample, index) => ({...sample, startedAt: Date.UTC(2027, 0, 5, 14 + index), utcOffsetMinutes: 0})),
+  );
+  async function exportHtml(sessions) {
+    app.dispatch(setSelectedIds(sessions.map(session => session.id)));
+    await previewReport(app);
+    await runExport(app, 'pdf');
+    return String(app.services.pdf.renderedHtml);
+  }
+
+  const html = await exportHtml(app.sessions);
+  expect(html).toContain('without calibration in 2 of the 3 measurements. The resident marked 3 s as their own noise');
+  expect(html).toMatch(/1 noise event was detected\. .* averaged 63\.0 dB\(A\) for 30 min from 5 Jan 2027, 14:00/);
+  expect(html).not.toContain('Nights disturbed');
+  expect(await exportHtml(app.sessions.slice(2))).toContain('Apart from the resident’s own noise, no sound rose');
+});
+
+it('finds the event of a chained session whose predecessor is not selected', async () => {
+  const startedAt = Date.UTC(2027, 0, 4);
+  const app = await openBuilder([
+    {startedAt, nightId: 'night', durationSec: 60, levelDb: 28, events: [{startSec: 50, durationSec: 10, levelDb: 55}]},
+    {startedAt: startedAt + 60_000, nightId: 'night', durationSec: 60, levelDb: 55},
+  ]);
+  app.dispatch(setSelectedIds([app.sessions[1].id]));
+  expect((await previewReport(app)).events).toMatchObject([{sessionId: app.sessions[1].id, startSec: 0, endSec: 60}]);
+});
+
+it('encloses the recorded start of a noise whose peak an events-only recording lacks', async () => {
+  const app = await openBuilder([]);
+  await beginMeasurement(app, startNight({endsAt: Date.now() + 3_600_000, audioMode: 'events'}));
+  for (const tone of [
+    {levelDb: 55, durationSec: 40},
+    {levelDb: 58, durationSec: 2},
+    {levelDb: 30, durationSec: 8},
+  ]) {
+    await app.services.audioCapture.emitTone({...tone, chunkDurationSec: 1});
+  }
+  app.dispatch(openReportBuilder([(await endMeasurement(app))[0].id]));
+  await app.waitForState(state => selectReportSessionIds(state).length === 1);
+  await previewReport(app);
+  await runExport(app, 'zip');
+  expect(Object.keys(unzipSync(app.services.share.sharedFiles[0].bytes))).toContain('clips/clip-01.wav');
+  expect(String(app.services.pdf.renderedHtml)).toMatch(/clip-01\.wav.*>35 s<.*?>55\.0</);
 });

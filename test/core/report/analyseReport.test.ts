@@ -1,3 +1,4 @@
+import {createCustomProfile} from '../../../core/report/limits/limitProfiles';
 import {analyseSessions, createRangeEntry, createSampledSession} from '../../support/reportFixtures';
 import {synthesiseLevels} from '../../support/syntheticLevels';
 
@@ -122,5 +123,69 @@ describe('analyseReport', () => {
       {maxDb: 70, createdAt: null},
       {maxDb: 60, noiseType: 'dog'},
     ]);
+  });
+
+  it('gives the summary, the totals and the daily chart of one day the same levels', async () => {
+    for (let seed = 1; seed <= 30; seed++) {
+      const {totals, includedLeqDb, dailyLevels} = await analyseSessions(
+        [10, 11].map(hour =>
+          createSession(
+            `2027-01-05T${hour}:00:00+00:00`,
+            {durationSec: 30, jitterDb: 6, seed: seed * hour},
+            {maxDb: 78},
+          ),
+        ),
+      );
+      expect(dailyLevels).toMatchObject([{avgLeqDb: totals.avgLeqDb, maxDb: 78}]);
+      expect(includedLeqDb).toBe(totals.avgLeqDb);
+    }
+  });
+
+  it('takes a diary level and a clip from either of two phones, and counts their exclusion once', async () => {
+    const createScene = levelDb => ({
+      durationSec: 600,
+      sources: [100, 300].map(startSec => ({startSec, endSec: startSec + 10, levelDb})),
+    });
+    const phone = createSession('2027-01-05T23:00:00+00:00', createScene(50));
+    const tablet = createSession('2027-01-05T23:00:00+00:00', createScene(62), {
+      deviceModel: 'Tablet',
+      recordingId: 'recording',
+    });
+    const entries = [
+      createRangeEntry(phone, 100, 110, {noiseType: 'dog'}),
+      createRangeEntry(phone, 300, 310, {isExcluded: true}),
+    ];
+    expect(await analyseSessions([phone, tablet], {entries})).toMatchObject({
+      worstEvents: [{maxDb: 62}],
+      diaryRows: [{maxDb: 62}],
+      clipCandidates: [{sessionId: tablet.id}],
+      excludedEventCount: 1,
+      excludedSec: 10,
+    });
+    expect((await analyseSessions([tablet], {entries})).diaryRows).toMatchObject([{noiseType: 'dog', createdAt: null}]);
+  });
+
+  it('does not call a night disturbed by an event that was loud only in the evening', async () => {
+    const sources = [
+      {startSec: 300, endSec: 500, levelDb: 70},
+      {startSec: 500, endSec: 620, levelDb: 39},
+    ];
+    const {nights} = await analyseSessions([createSession('2027-01-05T21:50:00+00:00', {durationSec: 900, sources})], {
+      profiles: [],
+    });
+    expect(nights).toMatchObject([{eventCount: 1, maxDb: 39, isDisturbed: false}]);
+  });
+
+  it.each([
+    [22, 7, 2],
+    [0, 6, 2],
+    [0, 0, 0],
+  ])('with own quiet hours from %d to %d, a night exceeds %d limits', async (startHour, endHour, expectedCount) => {
+    const limits = {startMinute: startHour * 60, endMinute: endHour * 60, averageLimitDb: 35, maxLimitDb: 50};
+    const {nights} = await analyseSessions(
+      [createSession('2027-01-06T01:00:00+00:00', {durationSec: 600, backgroundDb: 58})],
+      {profiles: [createCustomProfile(limits)]},
+    );
+    expect(nights).toMatchObject([{exceededLimitCount: expectedCount, isDisturbed: expectedCount > 0}]);
   });
 });
