@@ -1,12 +1,12 @@
-import {call, delay, put, select} from 'typed-redux-saga';
+import {call, put, select} from 'typed-redux-saga';
 
 import {getBackendErrorMessage} from '../Helpers/BackendErrorMessage';
-import {computeBackoffMs} from '../Helpers/Backoff';
 import {i18n} from '../Localization';
 import {deleteServerAccount} from '../Services/Backend/AccountApi';
-import {hasErrorKind, isTransientError} from '../Services/Backend/BackendError';
+import {hasErrorKind} from '../Services/Backend/BackendError';
 import {readDeletionStates, writeDeletionState} from '../Services/Storage/DeletionJournal';
 import {selectAccount, selectAccountState} from '../Stores/Account/Selectors';
+import {invalidateMapCache} from '../Stores/MapCache/Actions';
 import {showToast} from '../Stores/Runtime/Actions';
 import {selectAccountScope, selectIsOnline} from '../Stores/Runtime/Selectors';
 import {updateSettings} from '../Stores/Settings/Actions';
@@ -15,6 +15,7 @@ import {showAccountError} from './AccountError';
 import {finishActiveMeasurement} from './MeasurementSaga';
 import {getDependencies, reportFailure} from './SagaContext';
 import {leaveAccountScope, probeRequestedDeletion} from './SignOutSaga';
+import {retryTransientErrors} from './TransientRetry';
 
 /** Returns false after a failure, which leaves the journal entry for the next launch. */
 function* wipeAccountScope(accountScope: string) {
@@ -24,7 +25,7 @@ function* wipeAccountScope(accountScope: string) {
   try {
     yield* call(scopeManager.wipeScope, accountScope);
     // The tokens go after the data: if the journal could not be written, their rejection repeats the wipe.
-    yield* call(backend.credentialStore.removeCredentials, accountScope);
+    yield* call(backend.removeDeletedAccountTokens, accountScope);
     yield* call(writeDeletionState, keyValueStorage, accountScope, null);
     return true;
   } catch (error) {
@@ -46,6 +47,7 @@ export function* completeDeletion(accountScope: string) {
   yield* call(writeDeletionState, (yield* getDependencies()).keyValueStorage, accountScope, 'confirmed' as const);
   const isActiveScope = accountScope === (yield* select(selectAccountScope));
   if (isActiveScope) yield* call(leaveAccountScope);
+  yield* put(invalidateMapCache());
   yield* call(finishActiveMeasurement, accountScope);
   const isWiped = yield* call(wipeAccountScope, accountScope);
   if (isActiveScope && isWiped) yield* put(showToast({severity: 'success', message: i18n.t('account.deletion.done')}));
@@ -78,12 +80,5 @@ export function* resolveRequestedDeletion() {
   const account = yield* select(selectAccount);
   const {runningOperation} = yield* select(selectAccountState);
   if (!account || runningOperation || !(yield* select(selectIsOnline))) return;
-  for (let retryCount = 0; ; retryCount++) {
-    try {
-      return yield* call(probeRequestedDeletion, account.hashedUserId);
-    } catch (error) {
-      if (!isTransientError(error)) return;
-      yield* delay(computeBackoffMs(retryCount, error));
-    }
-  }
+  yield* retryTransientErrors(() => probeRequestedDeletion(account.hashedUserId));
 }

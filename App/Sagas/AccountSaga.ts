@@ -9,11 +9,18 @@ import {
   requestGuestMove,
   requestSignIn,
   requestSignOut,
+  requestTokenRevocation,
   setAccount,
   setRunningOperation,
 } from '../Stores/Account/Actions';
 import type {AccountOperation} from '../Stores/Account/InitialState';
-import {notifyDataChange, setAccountScope, setNetworkStatus} from '../Stores/Runtime/Actions';
+import {
+  notifyDataChange,
+  setAccountScope,
+  setForeground,
+  setLaunchStatus,
+  setNetworkStatus,
+} from '../Stores/Runtime/Actions';
 import {selectAccountScope} from '../Stores/Runtime/Selectors';
 import {
   completeDeletion,
@@ -24,7 +31,7 @@ import {
 import {moveGuestDataToAccount, refreshGuestDataCounts} from './GuestMoveSaga';
 import {getDependencies} from './SagaContext';
 import {signIn} from './SignInSaga';
-import {expireAccount, signOut} from './SignOutSaga';
+import {expireAccount, revokeDiscardedTokens, signOut} from './SignOutSaga';
 
 /** Returns the account scope to open at launch. Sends no request. */
 export function* restoreAccount() {
@@ -64,6 +71,7 @@ export function* watchAccountRequests() {
   const {backend} = yield* getDependencies();
   const events = eventChannel<AccountEvent>(backend.subscribe, buffers.expanding());
   yield* takeLatest([setAccountScope, setNetworkStatus, setRunningOperation], resolveRequestedDeletion);
+  yield* takeLatest([requestTokenRevocation, setLaunchStatus, setNetworkStatus, setForeground], revokeDiscardedTokens);
   // A measurement that started before sign-in is saved to the guest scope afterwards.
   yield* takeLatest([setAccountScope, notifyDataChange], refreshGuestDataCounts);
   try {

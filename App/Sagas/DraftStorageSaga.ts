@@ -4,7 +4,7 @@ import {actionChannel, call, delay, put, select, take, takeLatest} from 'typed-r
 import {getCommentDraftKey, getPostDraftKey} from '../Models/Draft';
 import {loadDrafts, saveDrafts} from '../Services/Storage/DraftRepository';
 import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
-import {discardDraft, restoreDrafts, retainDraft, updateDraft} from '../Stores/Drafts/Actions';
+import {discardDraft, restoreDrafts, retainDraft, setSendStatus, updateDraft} from '../Stores/Drafts/Actions';
 import {selectDrafts} from '../Stores/Drafts/Selectors';
 import {setAccountScope} from '../Stores/Runtime/Actions';
 import {getActiveStorage, getDependencies} from './SagaContext';
@@ -23,7 +23,8 @@ export function* getVisibleDraftKey() {
 /** A storage failure is only logged: the drafts stay in memory and can still be sent. */
 function* persistDrafts() {
   const logFailure = (error: unknown) => console.warn('Draft storage failed', error);
-  const changeChannel = yield* actionChannel([updateDraft, discardDraft], buffers.sliding(1));
+  // setSendStatus stores a draft that was typed before sign-in and has not changed since.
+  const changeChannel = yield* actionChannel([updateDraft, discardDraft, setSendStatus], buffers.sliding(1));
   try {
     const storage = yield* getActiveStorage();
     yield* put(restoreDrafts(yield* call(loadDrafts, storage)));

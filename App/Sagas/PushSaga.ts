@@ -1,11 +1,11 @@
 import {buffers, eventChannel} from 'redux-saga';
-import {actionChannel, call, delay, fork, put, race, select, take, takeEvery, takeLatest} from 'typed-redux-saga';
+import {actionChannel, call, fork, put, select, take, takeEvery, takeLatest} from 'typed-redux-saga';
 
 import {i18n} from '../Localization';
 import {BackendError} from '../Services/Backend/BackendError';
 import {deletePushToken, savePushToken} from '../Services/Backend/PushApi';
 import type {PushMessage} from '../Services/PushService';
-import {selectAccountState, selectIsSignedIn} from '../Stores/Account/Selectors';
+import {selectIsSignedIn} from '../Stores/Account/Selectors';
 import {openSystemSettings} from '../Stores/Permissions/Actions';
 import {openNotifiedPost, toggleNotifications} from '../Stores/Push/Actions';
 import {setAccountScope, setForeground, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
@@ -17,7 +17,6 @@ import {getDependencies, reportFailure} from './SagaContext';
 
 /** The token that the server may hold. It is kept until the server confirms its removal. */
 const UPLOADED_TOKEN_NAME = 'pushToken';
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 function* replaceServerToken(nextToken: string | null) {
   const {keystore} = yield* getDependencies();
@@ -43,11 +42,7 @@ function* updateRegistration(isEnabled: boolean) {
   }
 }
 
-/** Call before the account's tokens are discarded. Never throws. */
-export function* removePushToken() {
-  yield* race([call(updateRegistration, false), delay(SIGN_OUT_TIMEOUT_MS)]);
-}
-
+/** A sign-out needs no request here: the server removes the token when the refresh token is revoked. */
 function* watchRegistrationChanges() {
   const triggerChannel = yield* actionChannel(
     (action: {type: string}) =>
@@ -58,8 +53,7 @@ function* watchRegistrationChanges() {
   for (;;) {
     yield* take(triggerChannel);
     const {areNotificationsEnabled} = yield* select(selectSettings);
-    const isSigningOut = (yield* select(selectAccountState)).runningOperation === 'signOut';
-    if (!isSigningOut && (yield* select(selectIsForeground))) yield* updateRegistration(areNotificationsEnabled);
+    if (yield* select(selectIsForeground)) yield* updateRegistration(areNotificationsEnabled);
   }
 }
 

@@ -6,13 +6,25 @@ import {readDeletionStates, writeDeletionState} from '../Services/Storage/Deleti
 import {clearPlaintextCache} from '../Services/Storage/PlaintextCache';
 import {GUEST_SCOPE} from '../Services/Storage/ScopeStorage';
 import {requeueAllRecords} from '../Services/Sync/SyncRepository';
-import {closeAccountDialog, setAccount} from '../Stores/Account/Actions';
+import {closeAccountDialog, requestTokenRevocation, setAccount} from '../Stores/Account/Actions';
 import {selectAccount} from '../Stores/Account/Selectors';
 import {setAccountScope, showToast} from '../Stores/Runtime/Actions';
+import {selectIsOnline} from '../Stores/Runtime/Selectors';
+import {updateSettings} from '../Stores/Settings/Actions';
 import {showAccountError} from './AccountError';
-import {removePushToken} from './PushSaga';
 import {getDependencies, reportFailure} from './SagaContext';
 import {activateScope} from './ScopeSaga';
+import {retryTransientErrors} from './TransientRetry';
+
+function* discardTokens(accountScope: string) {
+  yield* call((yield* getDependencies()).backend.discardCredentials, accountScope);
+  yield* put(requestTokenRevocation());
+}
+
+export function* revokeDiscardedTokens() {
+  const {backend} = yield* getDependencies();
+  if (yield* select(selectIsOnline)) yield* retryTransientErrors(backend.sendPendingLogouts);
+}
 
 /** Never throws: an account whose tokens are gone must not stay on screen. */
 export function* leaveAccountScope() {
@@ -24,19 +36,21 @@ export function* leaveAccountScope() {
     yield* reportFailure(i18n.t('launch.storage_failed'), error);
   }
   yield* put(setAccount(null));
+  // The next member on this phone has not seen what a share sends.
+  yield* put(updateSettings({hasSeenShareNotice: false}));
   yield* put(closeAccountDialog());
   yield* call(() => Promise.allSettled([clearPlaintextCache(fileSystem), identity.signOut()]));
 }
 
 /** Follows the server's definite rejection of the tokens. The scope's data stays on the phone. */
 export function* expireAccount(accountScope: string) {
-  const {backend, scopeManager} = yield* getDependencies();
+  const {scopeManager} = yield* getDependencies();
   yield* call(leaveAccountScope);
   yield* put(showToast({severity: 'info', message: i18n.t('account.signOut.expired')}));
   try {
     // A server restored from a backup rejects newer tokens, and has lost newer records too.
     yield* call(requeueAllRecords, (yield* call(scopeManager.openScope, accountScope)).database);
-    yield* call(backend.discardCredentials, accountScope);
+    yield* discardTokens(accountScope);
   } catch (error) {
     console.warn('Cannot finish the sign-out; the next launch repeats it', error);
   }
@@ -56,8 +70,7 @@ export function* signOut() {
   try {
     // Without its refresh token, the phone could never learn that it has to wipe the scope.
     yield* call(probeRequestedDeletion, account.hashedUserId);
-    yield* call(removePushToken);
-    yield* call((yield* getDependencies()).backend.discardCredentials, account.hashedUserId);
+    yield* discardTokens(account.hashedUserId);
   } catch (error) {
     // A rejected refresh has queued an account event, which signs the user out.
     if (hasErrorKind(error, 'unauthorised')) return;

@@ -2,21 +2,26 @@ import {sql} from 'kysely';
 
 import {computeSha256} from '../cryptography';
 import type {Database} from '../database/connection';
+import {ApiError} from '../errors';
 import {lockAccount} from './queries';
 
 const MAX_TOKENS_PER_ACCOUNT = 20;
 
-/** A token identifies a device, so it moves to the account that registered it last. */
-export function savePushToken(database: Database, accountId: string, token: string): Promise<void> {
+/** A token identifies a device, so it belongs to the token family that registered it last, and is deleted with it. */
+export function savePushToken(database: Database, accountId: string, familyId: string, token: string): Promise<void> {
+  const owner = {account_id: accountId, family_id: familyId};
   return database.transaction().execute(async transaction => {
     await lockAccount(transaction, accountId);
     await transaction
+      .selectFrom('token_families')
+      .select('id')
+      .where('id', '=', familyId)
+      .executeTakeFirstOrThrow(() => new ApiError('unauthorized', "The access token's sign-in has been revoked"));
+    await transaction
       .insertInto('push_tokens')
       // The hash is the key because a token can exceed the size limit of an index entry.
-      .values({token_hash: computeSha256(token), account_id: accountId, token})
-      .onConflict(conflict =>
-        conflict.column('token_hash').doUpdateSet({account_id: accountId, registered_at: sql`now()`}),
-      )
+      .values({token_hash: computeSha256(token), ...owner, token})
+      .onConflict(conflict => conflict.column('token_hash').doUpdateSet({...owner, registered_at: sql`now()`}))
       .execute();
     const oldestTokens = transaction
       .selectFrom('push_tokens')

@@ -39,7 +39,8 @@ export function registerAccountRoutes(app: Server, context: ServerContext): void
     '/push-token',
     {onRequest: requireMember, schema: {summary: 'Store a push token', body: pushTokenRequestSchema, response}},
     async (request, reply) => {
-      await savePushToken(context.database, getMember(request).id, request.body.token);
+      const {id, familyId} = getMember(request);
+      await savePushToken(context.database, id, familyId, request.body.token);
       return reply.status(204).send();
     },
   );

@@ -15,6 +15,8 @@ export interface AccountTables {
     revision: Generated<number>;
     created_at: Generated<Date>;
   };
+  /** One sign-in on one device. It expires with its newest refresh token. */
+  token_families: {id: string; account_id: string; expires_at: Date};
   refresh_tokens: {
     token_hash: Buffer;
     account_id: string;
@@ -25,5 +27,11 @@ export interface AccountTables {
   };
   deleted_account_tokens: {token_hash: Buffer; expires_at: Date};
   auth_nonces: {nonce_hash: Buffer; expires_at: Date};
-  push_tokens: {token_hash: Buffer; account_id: string; token: string; registered_at: Generated<Date>};
+  push_tokens: {
+    token_hash: Buffer;
+    account_id: string;
+    family_id: string;
+    token: string;
+    registered_at: Generated<Date>;
+  };
 }

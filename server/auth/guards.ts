@@ -4,14 +4,19 @@ import {loadMember, type Member} from '../account/queries';
 import {ApiError} from '../errors';
 import {verifyAccessToken} from './accessTokens';
 
+interface AuthenticatedMember extends Member {
+  /** The token family of the request's access token. It may have been revoked since. */
+  familyId: string;
+}
+
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set by a guard; null for a guest. */
-    member: Member | null;
+    member: AuthenticatedMember | null;
   }
 }
 
-export function getMember(request: Pick<FastifyRequest, 'member'>): Member {
+export function getMember(request: Pick<FastifyRequest, 'member'>): AuthenticatedMember {
   if (!request.member) throw new Error('getMember requires the requireMember or requireModerator guard');
   return request.member;
 }
@@ -20,7 +25,8 @@ export function getMember(request: Pick<FastifyRequest, 'member'>): Member {
 export async function requireMember(request: FastifyRequest): Promise<void> {
   const {database, config} = request.server.context;
   const accessToken = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  request.member = await loadMember(database, await verifyAccessToken(config.accessTokenKey, accessToken));
+  const {accountId, familyId} = await verifyAccessToken(config.accessTokenKey, accessToken);
+  request.member = {...(await loadMember(database, accountId)), familyId};
 }
 
 export async function requireModerator(request: FastifyRequest): Promise<void> {

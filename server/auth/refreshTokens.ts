@@ -12,11 +12,18 @@ interface TokenFamily {
 }
 
 const isUnexpired = sql<boolean>`expires_at > now()`;
-const isInFamily = ({account_id, family_id}: TokenFamily) =>
-  sql<boolean>`account_id = ${account_id} AND family_id = ${family_id}`;
+
+/** Also deletes the family's refresh tokens and push tokens. */
+const deleteFamily = (transaction: Database, {family_id}: TokenFamily) =>
+  transaction.deleteFrom('token_families').where('id', '=', family_id).execute();
 
 async function insertToken(transaction: Database, {account_id, family_id}: TokenFamily, refreshToken: string) {
   const expires_at = sql<Date>`now() + interval '180 days'`;
+  await transaction
+    .insertInto('token_families')
+    .values({id: family_id, account_id, expires_at})
+    .onConflict(conflict => conflict.column('id').doUpdateSet({expires_at}))
+    .execute();
   await transaction
     .insertInto('refresh_tokens')
     .values({token_hash: computeSha256(refreshToken), account_id, family_id, state: 'current', expires_at})
@@ -51,41 +58,42 @@ async function createRejection(database: Database, refreshToken: string): Promis
     : new ApiError('unauthorized', 'refreshToken: is unknown, revoked or expired');
 }
 
-export async function issueRefreshToken(transaction: Database, accountId: string): Promise<string> {
+export async function issueRefreshToken(transaction: Database, accountId: string) {
   const refreshToken = createRandomToken();
-  await insertToken(transaction, {account_id: accountId, family_id: randomUUID()}, refreshToken);
-  return refreshToken;
+  const familyId = randomUUID();
+  await insertToken(transaction, {account_id: accountId, family_id: familyId}, refreshToken);
+  return {refreshToken, familyId};
 }
 
 /** The successor is an HMAC of `refreshToken`, so a retry gets the same one although only hashes are stored. */
 export async function rotateRefreshToken(database: Database, refreshTokenKey: Buffer, refreshToken: string) {
   const successor = computeHmac(refreshTokenKey, refreshToken).toString('base64url');
-  const account = await database.transaction().execute(async transaction => {
+  const usedToken = await database.transaction().execute(async transaction => {
     const token = await lockToken(transaction, refreshToken);
     if (token?.state === 'retired') {
-      await transaction.deleteFrom('refresh_tokens').where(isInFamily(token)).execute();
+      await deleteFamily(transaction, token);
       return undefined;
     }
     if (token?.state === 'current') {
       await transaction
         .updateTable('refresh_tokens')
         .set({state: sql`CASE state WHEN 'current' THEN 'previous' ELSE 'retired' END`})
-        .where(isInFamily(token))
+        .where('family_id', '=', token.family_id)
         .where('state', 'in', ['current', 'previous'])
         .execute();
       await insertToken(transaction, token, successor);
     }
-    return token?.account;
+    return token;
   });
-  if (!account) throw await createRejection(database, refreshToken);
-  return {account, refreshToken: successor};
+  if (!usedToken) throw await createRejection(database, refreshToken);
+  return {account: usedToken.account, refreshToken: successor, familyId: usedToken.family_id};
 }
 
 /** Idempotent, but rejects a deleted account's token so that the device wipes its scope. */
 export async function revokeTokenFamily(database: Database, refreshToken: string): Promise<void> {
   await database.transaction().execute(async transaction => {
     const token = await lockToken(transaction, refreshToken);
-    if (token) await transaction.deleteFrom('refresh_tokens').where(isInFamily(token)).execute();
+    if (token) await deleteFamily(transaction, token);
   });
   const rejection = await createRejection(database, refreshToken);
   if (rejection.code === 'account_deleted') throw rejection;

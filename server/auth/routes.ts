@@ -21,8 +21,11 @@ import {issueRefreshToken, revokeTokenFamily, rotateRefreshToken} from './refres
 export function registerAuthRoutes(app: Server, {database, config, identityProviders}: ServerContext): void {
   const response = {200: authResponseSchema};
 
-  const createAuthResponse = async (account: AccountRow, refreshToken: string): Promise<AuthResponse> => ({
-    accessToken: await createAccessToken(config.accessTokenKey, account.id),
+  const createAuthResponse = async (
+    account: AccountRow,
+    {refreshToken, familyId}: {refreshToken: string; familyId: string},
+  ): Promise<AuthResponse> => ({
+    accessToken: await createAccessToken(config.accessTokenKey, {accountId: account.id, familyId}),
     refreshToken,
     account: formatAccount(account),
   });
@@ -64,8 +67,8 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
     '/auth/refresh',
     {schema: {summary: 'Exchange a refresh token for new tokens', body: refreshRequestSchema, response}},
     async ({body}) => {
-      const {account, refreshToken} = await rotateRefreshToken(database, config.refreshTokenKey, body.refreshToken);
-      return createAuthResponse(account, refreshToken);
+      const {account, ...successor} = await rotateRefreshToken(database, config.refreshTokenKey, body.refreshToken);
+      return createAuthResponse(account, successor);
     },
   );
 
@@ -73,7 +76,7 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
     '/auth/logout',
     {
       schema: {
-        summary: "Revoke one device's refresh tokens",
+        summary: "Revoke one device's refresh tokens and remove its push token",
         body: refreshRequestSchema,
         response: {204: z.undefined()},
       },

@@ -4,9 +4,16 @@ import type {Server} from '../context';
 import type {Database} from './connection';
 
 const PURGE_INTERVAL_MS = 10 * 60_000;
+const EXPIRING_TABLE_NAMES = [
+  'auth_nonces',
+  'token_families',
+  'refresh_tokens',
+  'deleted_account_tokens',
+  'sync_senders',
+] as const;
 
 export async function purgeExpiredRows(database: Database): Promise<void> {
-  for (const tableName of ['auth_nonces', 'refresh_tokens', 'deleted_account_tokens', 'sync_senders'] as const) {
+  for (const tableName of EXPIRING_TABLE_NAMES) {
     await database
       .deleteFrom(tableName)
       .where('expires_at', '<=', sql<Date>`now()`)

@@ -15,14 +15,23 @@ export async function up(database: Database): Promise<void> {
       created_at timestamptz NOT NULL DEFAULT now()
     );
 
+    CREATE TABLE token_families (
+      id uuid PRIMARY KEY,
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      expires_at timestamptz NOT NULL
+    );
+    CREATE INDEX ON token_families (account_id);
+    CREATE INDEX ON token_families (expires_at);
+
     CREATE TABLE refresh_tokens (
       token_hash bytea PRIMARY KEY,
       account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
-      family_id uuid NOT NULL,
+      family_id uuid NOT NULL REFERENCES token_families ON DELETE CASCADE,
       state text NOT NULL CHECK (state IN ('current', 'previous', 'retired')),
       expires_at timestamptz NOT NULL
     );
-    CREATE INDEX ON refresh_tokens (account_id, family_id, state);
+    CREATE INDEX ON refresh_tokens (account_id);
+    CREATE INDEX ON refresh_tokens (family_id, state);
     CREATE INDEX ON refresh_tokens (expires_at);
 
     CREATE TABLE deleted_account_tokens (token_hash bytea PRIMARY KEY, expires_at timestamptz NOT NULL);
@@ -34,9 +43,11 @@ export async function up(database: Database): Promise<void> {
     CREATE TABLE push_tokens (
       token_hash bytea PRIMARY KEY,
       account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      family_id uuid NOT NULL REFERENCES token_families ON DELETE CASCADE,
       token text NOT NULL,
       registered_at timestamptz NOT NULL DEFAULT now()
     );
     CREATE INDEX ON push_tokens (account_id);
+    CREATE INDEX ON push_tokens (family_id);
   `.execute(database);
 }

@@ -2,7 +2,9 @@ import {randomBytes} from 'node:crypto';
 
 import type {Account} from '../../core/contracts/auth';
 import type {IdentityProvider} from '../../core/contracts/enums';
+import type {MapPoint} from '../../core/contracts/map';
 import type {SyncRecord, SyncRequest, SyncResponse} from '../../core/contracts/sync';
+import {MS_PER_HOUR} from '../../core/geo/periods';
 import {mergeChanges, type Mutation, parseChanges} from '../../core/sync/mergeChanges';
 import {createContentRangeError, parseContentRange} from '../../server/audio/byteRanges';
 import {ApiError} from '../../server/errors';
@@ -20,6 +22,8 @@ export class FakeAccount {
   private readonly entities = new Map<string, StoredEntity>();
   private readonly mutations: Mutation[] = [];
   private readonly sequenceNumbers = new Map<string, number>();
+  /** Null once withdrawn. */
+  private readonly mapPoints = new Map<string, MapPoint | null>();
   private revision = 0;
 
   constructor(provider: IdentityProvider, now: number) {
@@ -42,6 +46,7 @@ export class FakeAccount {
     const records = [...this.entities.values()].map(({record}) => record);
     const outcome = mergeChanges(parseChanges(changes), {records, mutations: this.mutations}, now);
     this.mutations.push(...outcome.newMutations);
+    outcome.displacedMapPointIds.forEach(id => this.withdrawMapPoint(id));
     for (const record of outcome.writtenRecords) {
       const stored = record.data ? this.entities.get(record.id) : undefined;
       const samples = outcome.newSamples.get(record.id);
@@ -82,6 +87,21 @@ export class FakeAccount {
     const entity = this.findRecordingEntity(recordingId);
     if (entity.audio.length === getRecording(entity)!.byteLength) return entity.audio;
     throw new ApiError('not_found', 'params.id: the upload is incomplete');
+  }
+
+  addMapPoint(id: string, point: MapPoint, now: number) {
+    if (Date.parse(point.hour) > now + MS_PER_HOUR) throw new ApiError('invalid_input', 'body.hour: is in the future');
+    if (this.mapPoints.get(id) === null) throw new ApiError('point_withdrawn', `Point ${id} was withdrawn`);
+    if (!this.mapPoints.has(id)) this.mapPoints.set(id, point);
+    return {id};
+  }
+
+  withdrawMapPoint(id: string): void {
+    this.mapPoints.set(id, null);
+  }
+
+  listMapPoints() {
+    return [...this.mapPoints].flatMap(([id, point]) => (point ? {id, ...point} : []));
   }
 
   private findRecordingEntity(recordingId: string): StoredEntity {

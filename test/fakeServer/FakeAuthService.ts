@@ -14,7 +14,8 @@ interface TokenFamily {
 /** Accounts and their tokens in memory. */
 export class FakeAuthService {
   private readonly accountsByIdentity = new Map<string, FakeAccount>();
-  private readonly accountsByAccessToken = new Map<string, FakeAccount>();
+  private readonly familiesByAccessToken = new Map<string, TokenFamily>();
+  private readonly familiesByPushToken = new Map<string, TokenFamily>();
   private readonly deletedAccounts = new Set<FakeAccount>();
   private readonly nonces = new Set<string>();
   private families: TokenFamily[] = [];
@@ -54,10 +55,29 @@ export class FakeAuthService {
     this.findFamily(refreshToken)?.refreshTokens.splice(0);
   }
 
-  authenticate(authorization = ''): FakeAccount {
-    const account = this.accountsByAccessToken.get(authorization.replace('Bearer ', ''));
-    if (account && !this.deletedAccounts.has(account)) return account;
+  authenticate(authorization = ''): TokenFamily {
+    const family = this.familiesByAccessToken.get(authorization.replace('Bearer ', ''));
+    if (family && !this.deletedAccounts.has(family.account)) return family;
     throw new ApiError('unauthorized', 'headers.authorization: is not a valid access token');
+  }
+
+  listAccounts(): FakeAccount[] {
+    return [...this.accountsByIdentity.values()].filter(account => !this.deletedAccounts.has(account));
+  }
+
+  savePushToken(family: TokenFamily, token: string): void {
+    if (!this.isLiveFamily(family)) throw new ApiError('unauthorized', 'The sign-in has been revoked');
+    this.familiesByPushToken.set(token, family);
+  }
+
+  deletePushToken(account: FakeAccount, token: string): void {
+    if (this.familiesByPushToken.get(token)?.account === account) this.familiesByPushToken.delete(token);
+  }
+
+  listPushTokens(account: FakeAccount): string[] {
+    return [...this.familiesByPushToken]
+      .filter(([, family]) => family.account === account && this.isLiveFamily(family))
+      .map(([token]) => token);
   }
 
   deleteAccount(account: FakeAccount): void {
@@ -65,7 +85,7 @@ export class FakeAuthService {
   }
 
   expireAccessTokens(): void {
-    this.accountsByAccessToken.clear();
+    this.familiesByAccessToken.clear();
   }
 
   expireRefreshTokens(): void {
@@ -79,9 +99,15 @@ export class FakeAuthService {
     throw new ApiError('account_deleted', 'The account has been deleted');
   }
 
-  private createAuthResponse({account, refreshTokens}: TokenFamily): AuthResponse {
+  private isLiveFamily(family: TokenFamily): boolean {
+    return (
+      this.families.includes(family) && family.refreshTokens.length > 0 && !this.deletedAccounts.has(family.account)
+    );
+  }
+
+  private createAuthResponse(family: TokenFamily): AuthResponse {
     const accessToken = randomUUID();
-    this.accountsByAccessToken.set(accessToken, account);
-    return {accessToken, refreshToken: refreshTokens.at(-1)!, account: account.profile};
+    this.familiesByAccessToken.set(accessToken, family);
+    return {accessToken, refreshToken: family.refreshTokens.at(-1)!, account: family.account.profile};
   }
 }

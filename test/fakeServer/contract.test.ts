@@ -6,6 +6,8 @@ import {createFakeServer} from '.';
 import {defineAccountContract} from './contract/accountContract';
 import {AUDIO_QUOTA_BYTES, defineAudioContract} from './contract/audioContract';
 import {defineAuthContract} from './contract/authContract';
+import {defineCommunityContract} from './contract/communityContract';
+import {defineMapContract} from './contract/mapContract';
 import {defineSyncContract} from './contract/syncContract';
 
 const SERVER_FACTORIES = {
@@ -34,4 +36,6 @@ describe.each(Object.entries(SERVER_FACTORIES))('%s', (_name, startServer) => {
   describe('sync', () => defineSyncContract({signIn}));
   describe('audio', () => defineAudioContract({signIn}));
   describe('account', () => defineAccountContract({signIn, postJson}));
+  describe('map', () => defineMapContract({signIn, createClient}));
+  describe('community', () => defineCommunityContract({signIn, createClient}));
 });

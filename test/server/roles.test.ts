@@ -1,7 +1,7 @@
 import {createPointBody, sharePoint} from './map/mapFixtures';
-import {createTestAccounts, createTestComment, createTestPost, POST_INPUT} from './support/communityFixtures';
+import {createTestComment, createTestPost, POST_INPUT} from './support/communityFixtures';
 import {uploadRecordedSession} from './support/syncFixtures';
-import {createTestAccount, createTestServer} from './support/testServer';
+import {createTestAccount, createTestAccounts, createTestServer} from './support/testServer';
 
 const POSITION = {lat: 37.56965, lon: 126.9779};
 const POINT = createPointBody(POSITION);

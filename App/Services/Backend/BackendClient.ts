@@ -5,6 +5,7 @@ import {runAbortable} from './AbortablePromise';
 import {BackendError, hasErrorCode, hasErrorKind} from './BackendError';
 import {createCredentialStore} from './CredentialStore';
 import {createHttpTransport, type BackendRequest, type RequestSender} from './HttpTransport';
+import {createLogoutQueue, type PendingLogout} from './LogoutQueue';
 
 /** `rejected`: the server has definitely refused the account's tokens. */
 export interface AccountEvent {
@@ -20,10 +21,11 @@ export interface ScopedBackend {
 export function createBackendClient(services: Pick<Services, 'config' | 'keystore' | 'keyValueStorage'>) {
   const sendHttpRequest = createHttpTransport(services.config.apiBaseUrl);
   const credentialStore = createCredentialStore(services);
+  const logoutQueue = createLogoutQueue(services.keystore);
   const listeners = new Set<(event: AccountEvent) => void>();
   const refreshByCredentials = new Map<AuthResponse, Promise<void>>();
 
-  function emitEvent(type: AccountEvent['type'], {account}: AuthResponse) {
+  function emitEvent(type: AccountEvent['type'], {account}: {account: Account}) {
     listeners.forEach(listener => listener({type, account}));
   }
 
@@ -79,19 +81,36 @@ export function createBackendClient(services: Pick<Services, 'config' | 'keystor
     return body;
   }
 
+  async function sendLogout(logout: PendingLogout): Promise<void> {
+    try {
+      await sendHttpRequest({method: 'POST', path: '/auth/logout', body: {refreshToken: logout.refreshToken}});
+      await logoutQueue.removeLogouts(({refreshToken}) => refreshToken === logout.refreshToken);
+    } catch (error) {
+      if (!hasErrorCode(error, 'account_deleted')) throw error;
+      emitEvent('deleted', logout);
+    }
+  }
+
   return {
     credentialStore,
     refreshTokens,
 
+    /** Needs no connection: `sendPendingLogouts` tells the server. */
     async discardCredentials(accountScope: string): Promise<void> {
       const credentials = credentialStore.getCredentials(accountScope);
       if (!credentials) return;
+      await logoutQueue.addLogout(credentials);
       await credentialStore.removeCredentials(accountScope);
-      const body = {refreshToken: credentials.refreshToken};
-      // Not awaited, so that sign-out works offline. No copy of the token remains, and it expires on the server.
-      observeRejection(credentials, sendHttpRequest({method: 'POST', path: '/auth/logout', body})).catch(
-        () => undefined,
-      );
+    },
+
+    /** Revokes discarded refresh tokens, which also removes their push tokens from the server. */
+    async sendPendingLogouts(): Promise<void> {
+      for (const logout of await logoutQueue.listLogouts()) await sendLogout(logout);
+    },
+
+    async removeDeletedAccountTokens(accountScope: string): Promise<void> {
+      await logoutQueue.removeLogouts(({account}) => account.hashedUserId === accountScope);
+      await credentialStore.removeCredentials(accountScope);
     },
 
     /** Requests carry the tokens of `accountScope` or, for the guest scope, none. */

@@ -8,6 +8,7 @@ import type {AccountOperation} from './InitialState';
 export const requestSignIn = createAction<IdentityProvider>('account/requestSignIn');
 export const requestGuestMove = createAction('account/requestGuestMove');
 export const requestSignOut = createAction('account/requestSignOut');
+export const requestTokenRevocation = createAction('account/requestTokenRevocation');
 export const requestAccountDeletion = createAction('account/requestAccountDeletion');
 export const openAccountDialog = createAction<AccountOperation>('account/openAccountDialog');
 export const closeAccountDialog = createAction('account/closeAccountDialog');

@@ -1,5 +1,6 @@
 import {requestAccountDeletion, requestSignOut} from '../../../App/Stores/Account/Actions';
 import {selectIsSignedIn} from '../../../App/Stores/Account/Selectors';
+import {selectCacheBypassUntil} from '../../../App/Stores/MapCache/Selectors';
 import {startTestApp} from '../../support/startTestApp';
 import {waitUntil} from '../../support/waitUntil';
 import {createErrorResponse, dropRequest, dropResponse, startFakeServer} from '../Services/Sync/support/fakeBackend';
@@ -108,6 +109,16 @@ test('other phones wipe the scope when they reconnect or sign out, and bring not
   await waitForSync(offlineApp);
   expect(await listNotes(offlineApp)).toEqual([]);
   expect(server.auth.findAccount('member').listRecords()).toEqual([]);
+});
+
+test('a phone that signed out offline wipes the scope when it reconnects, and bypasses cached map views', async () => {
+  const app = await startMemberApp(server);
+  app.services.networkStatus.setStatus({isOnline: false});
+  await runAccountOperation(app, requestSignOut());
+  server.auth.deleteAccount(server.auth.findAccount('member'));
+  app.services.networkStatus.setStatus({isOnline: true});
+  await waitForWipe(app, app.accountScope);
+  expect(selectCacheBypassUntil(app.getState())).toBeGreaterThan(0);
 });
 
 test("deletion ends the account's running measurement and leaves none of its audio", async () => {

@@ -10,6 +10,8 @@ import {stopMeasurement} from '../../../App/Stores/Measurement/Actions';
 import {selectMeasurementStatus} from '../../../App/Stores/Measurement/Selectors';
 import {retryLaunch} from '../../../App/Stores/Runtime/Actions';
 import {selectLaunchStatus} from '../../../App/Stores/Runtime/Selectors';
+import {updateSettings} from '../../../App/Stores/Settings/Actions';
+import {selectSettings} from '../../../App/Stores/Settings/Selectors';
 import {requestSync} from '../../../App/Stores/Sync/Actions';
 import {startTestApp} from '../../support/startTestApp';
 import {waitUntil} from '../../support/waitUntil';
@@ -66,10 +68,11 @@ test('a cancelled, offline or refused sign-in leaves a guest, and a double tap o
   expect(app.toastMessages).toEqual([expect.stringContaining('did not work'), expect.stringContaining('offline')]);
 });
 
-test('sign-out needs no server, keeps the scope, and removes tokens and plaintext', async () => {
+test('sign-out needs no server, keeps the scope, and removes credentials, plaintext and the consent to share', async () => {
   const app = await startMemberApp(server);
   const plaintextPath = `${await createPlaintextDirectory(app.services)}/report.pdf`;
   await app.services.fileSystem.writeBytes(plaintextPath, new Uint8Array(1));
+  app.dispatch(updateSettings({hasSeenShareNotice: true}));
   server.setInterceptor(dropRequest);
   await runAccountOperation(app, requestSignOut());
 
@@ -78,6 +81,7 @@ test('sign-out needs no server, keeps the scope, and removes tokens and plaintex
   expect(app.services.keystore.secrets.has('credentials')).toBe(false);
   expect(app.services.fileSystem.listFilePaths()).not.toContain(plaintextPath);
   expect(app.services.identity.signOutCount).toBe(1);
+  expect(selectSettings(app.getState()).hasSeenShareNotice).toBe(false);
 });
 
 test('sign-out revokes the refresh token', async () => {

@@ -5,27 +5,22 @@ import {selectAccountState, selectIsSignedIn} from '../../../App/Stores/Account/
 import {submitCommentDraft, submitPostDraft, updateDraft} from '../../../App/Stores/Drafts/Actions';
 import {selectDraft, selectDrafts, selectSendStatus} from '../../../App/Stores/Drafts/Selectors';
 import {createTestPost, fetchAllItems, POST_INPUT} from '../../server/support/communityFixtures';
-import {createTestAccount} from '../../server/support/testServer';
 import {startTestApp} from '../../support/startTestApp';
 import {waitUntil} from '../../support/waitUntil';
+import {createErrorResponse, dropRequest, dropResponse, startFakeServer} from '../Services/Sync/support/fakeBackend';
 import {runAccountOperation, signIn} from './support/accountApp';
-import {createProxiedServer} from './support/communityApp';
+import {createApiMember, startAppAs} from './support/apiMember';
 
 const POST_KEY = getPostDraftKey();
 
 let server, member;
-beforeAll(async () => {
-  server = await createProxiedServer();
-});
 beforeEach(async () => {
-  server.interceptor = null;
-  await server.database.deleteFrom('posts').execute();
-  member = await createTestAccount(server);
+  server = await startFakeServer();
+  member = createApiMember(server);
 });
-afterAll(() => server.close());
 
 async function startAppWithDraft(fields = {}) {
-  const app = await server.startApp(member);
+  const app = await startAppAs(server, member);
   app.navigation.getCurrentRoute.mockReturnValue({name: 'Compose'});
   app.dispatch(updateDraft(POST_KEY, {...POST_INPUT, ...fields}));
   return app;
@@ -42,29 +37,29 @@ test('a double tap posts once, without the characters that the server refuses', 
   app.dispatch(submitPostDraft());
   await waitForSend(app);
 
-  expect(await fetchAllItems(server, '/posts')).toMatchObject([{title: 'Pasted title'}]);
+  expect(await fetchAllItems(member, '/posts')).toMatchObject([{title: 'Pasted title'}]);
   expect(app.navigation.goBack).toHaveBeenCalledTimes(1);
 });
 
 test('a send whose response is lost posts once when it is retried after a restart', async () => {
   const firstApp = await startAppWithDraft();
-  server.interceptor = (_request, forwardRequest) => forwardRequest().then(() => Promise.reject(new Error('Cut')));
+  server.interceptRoute('POST /posts', dropResponse);
   firstApp.dispatch(submitPostDraft());
   expect(await waitForSendError(firstApp)).toMatch(/cannot be reached/);
   await waitForStoredDraftCount(firstApp, 1);
-  expect(await fetchAllItems(server, '/posts')).toHaveLength(1);
+  expect(await fetchAllItems(member, '/posts')).toHaveLength(1);
 
-  server.interceptor = null;
+  server.setInterceptor(null);
   const app = await startTestApp({services: firstApp.services.restartProcess()});
   expect(await app.waitForState(state => selectDraft(state, POST_KEY))).toMatchObject(POST_INPUT);
   app.dispatch(submitPostDraft());
   await waitForStoredDraftCount(app, 0);
 
-  expect(await fetchAllItems(server, '/posts')).toHaveLength(1);
+  expect(await fetchAllItems(member, '/posts')).toHaveLength(1);
 });
 
 test('the daily limit keeps the draft and says when to try again', async () => {
-  await Promise.all(Array.from({length: 10}, () => createTestPost(member)));
+  server.interceptRoute('POST /posts', () => createErrorResponse(429, 'rate_limited', {'retry-after': '86400'}));
   const app = await startAppWithDraft();
   app.dispatch(submitPostDraft());
 
@@ -75,7 +70,7 @@ test('the daily limit keeps the draft and says when to try again', async () => {
 
 test("a guest's comment survives a declined prompt and is sent after sign-in", async () => {
   const {id: postId} = await createTestPost(member);
-  const app = await server.startApp();
+  const app = await startAppAs(server);
   app.navigation.getCurrentRoute.mockReturnValue({name: 'PostDetail', params: {postId}});
   app.dispatch(updateDraft(getCommentDraftKey(postId), {...EMPTY_DRAFT, body: 'Same here'}));
 
@@ -87,21 +82,35 @@ test("a guest's comment survives a declined prompt and is sent after sign-in", a
   await signIn(app, member.subject);
   await waitForSend(app);
 
-  expect(await fetchAllItems(server, '/comments', {postId})).toMatchObject([{body: 'Same here'}]);
+  expect(await fetchAllItems(member, '/comments', {postId})).toMatchObject([{body: 'Same here'}]);
+});
+
+test("a guest's comment whose send fails after sign-in survives a restart", async () => {
+  const {id: postId} = await createTestPost(member);
+  const app = await startAppAs(server);
+  app.navigation.getCurrentRoute.mockReturnValue({name: 'PostDetail', params: {postId}});
+  app.dispatch(updateDraft(getCommentDraftKey(postId), {...EMPTY_DRAFT, body: 'Same here'}));
+  server.interceptRoute('POST /comments', dropRequest);
+  app.dispatch(submitCommentDraft(postId));
+  await signIn(app, member.subject);
+  await app.waitForState(state => selectSendStatus(state, getCommentDraftKey(postId)).errorMessage);
+
+  const restartedApp = await startTestApp({services: app.services.restartProcess()});
+  expect(Object.values(await loadDrafts(await restartedApp.getStorage()))).toMatchObject([{body: 'Same here'}]);
 });
 
 test('a draft stays on screen when the sign-in expires during its send', async () => {
   const app = await startAppWithDraft();
-  server.interceptor = async () => ({status: 401, body: {code: 'unauthorized', message: 'Expired'}});
+  server.setInterceptor(() => createErrorResponse(401, 'unauthorized'));
   app.dispatch(submitPostDraft());
   await app.waitForState(state => !selectIsSignedIn(state));
   await waitUntil(() => !app.dependencies.backend.credentialStore.getCredentials(member.hashedUserId));
 
-  server.interceptor = null;
+  server.setInterceptor(null);
   app.dispatch(submitPostDraft());
   await signIn(app, member.subject);
   await waitForStoredDraftCount(app, 0);
-  expect(await fetchAllItems(server, '/posts')).toMatchObject([POST_INPUT]);
+  expect(await fetchAllItems(member, '/posts')).toMatchObject([POST_INPUT]);
 });
 
 test('drafts leave with their account and return with it', async () => {

@@ -17,30 +17,21 @@ import {
   selectOpenPost,
   selectPendingReactions,
 } from '../../../App/Stores/PostDetail/Selectors';
-import {
-  createTestAccounts,
-  createTestComment,
-  createTestPost,
-  createTestReports,
-} from '../../server/support/communityFixtures';
+import {createTestComment, createTestPost, createTestReports} from '../../server/support/communityFixtures';
 import {waitUntil} from '../../support/waitUntil';
+import {createErrorResponse, startFakeServer} from '../Services/Sync/support/fakeBackend';
 import {runAccountOperation, signIn} from './support/accountApp';
-import {createProxiedServer} from './support/communityApp';
+import {createApiMember, startAppAs} from './support/apiMember';
 
 let server, author, member, post;
-beforeAll(async () => {
-  server = await createProxiedServer();
-});
 beforeEach(async () => {
-  server.interceptor = null;
-  await server.database.deleteFrom('posts').execute();
-  [author, member] = await createTestAccounts(server, 2);
+  server = await startFakeServer();
+  [author, member] = [createApiMember(server), createApiMember(server)];
   post = await createTestPost(author);
 });
-afterAll(() => server.close());
 
 async function startAppOnPost(account) {
-  const app = await server.startApp(account);
+  const app = await startAppAs(server, account);
   app.dispatch(openFeed());
   await app.waitForState(state => selectFeedPosts(state).pageCount);
   app.dispatch(openPost(post.id));
@@ -50,11 +41,11 @@ async function startAppOnPost(account) {
 
 const tapReaction = (app, type, isActive) => app.dispatch(requestReaction({postId: post.id, type, isActive}));
 const waitForReactions = app => app.waitForState(state => selectPendingReactions(state).length === 0);
-const refuseRequest = async () => ({status: 403, body: {code: 'forbidden', message: 'Refused'}});
+const refuseRequest = () => createErrorResponse(403, 'forbidden');
 
 test('a reaction shows at once and rolls back when it is refused', async () => {
   const app = await startAppOnPost(member);
-  server.interceptor = refuseRequest;
+  server.setInterceptor(refuseRequest);
   tapReaction(app, 'like', true);
   expect(selectOpenPost(app.getState())).toMatchObject({ownReactions: ['like'], reactionCounts: {like: 1}});
 
@@ -77,21 +68,12 @@ test('rapid taps leave the last state on the screen, in the feed and on the serv
 
 test('a delayed reload does not undo a newer reaction', async () => {
   const app = await startAppOnPost(member);
-  let delayedCount = 0;
-  let isReleased = false;
-  server.interceptor = async ({method}, forwardRequest) => {
-    const response = await forwardRequest();
-    if (method === 'GET') {
-      delayedCount += 1;
-      await waitUntil(() => isReleased);
-    }
-    return response;
-  };
+  const {release} = server.holdResponses('GET');
   app.dispatch(requestCommentPage('refresh'));
-  await waitUntil(() => delayedCount === 2);
+  await waitUntil(() => server.listRequests(`GET /posts/${post.id}`).length === 2);
   tapReaction(app, 'like', true);
   await waitForReactions(app);
-  isReleased = true;
+  release();
   await app.waitForState(state => !selectComments(state).loadMode);
 
   expect(selectOpenPost(app.getState()).ownReactions).toEqual(['like']);
@@ -126,12 +108,12 @@ test('a comment sent before the last page has loaded stays last and appears once
 
 test('a failed report keeps its dialog, and a duplicate counts as reported', async () => {
   const app = await startAppOnPost(member);
-  server.interceptor = refuseRequest;
+  server.setInterceptor(refuseRequest);
   app.dispatch(requestContentDialog({kind: 'report', target: post}));
   app.dispatch(confirmContentDialog({reason: 'spam'}));
   await app.waitForState(state => selectContentDialog(state).errorMessage);
 
-  server.interceptor = null;
+  server.setInterceptor(null);
   await createTestReports([member], {postId: post.id});
   app.dispatch(confirmContentDialog({reason: 'spam'}));
   await app.waitForState(state => selectOpenPost(state).isReported);
@@ -148,7 +130,8 @@ test('a guest who signs in as the author is not offered the report', async () =>
 });
 
 test("an author's hidden post leaves the store at sign-out", async () => {
-  await createTestReports(await createTestAccounts(server, 5), {postId: post.id});
+  const reporters = Array.from({length: 5}, () => createApiMember(server));
+  await createTestReports(reporters, {postId: post.id});
   const app = await startAppOnPost(author);
   expect(selectOpenPost(app.getState()).status).toBe('hidden');
 

@@ -24,6 +24,33 @@ export function defineAccountContract({signIn, postJson}) {
     expect(sessionsWithoutSamples.map(({samples}) => samples)).toEqual(sessions.map(() => undefined));
   });
 
+  test("removes only that device's push token on request, on logout and on refresh token reuse", async () => {
+    const {subject} = await signIn();
+    const devices = [await signIn(subject), await signIn(subject), await signIn(subject)];
+    const sendToken = (method, index) =>
+      devices[index].request(method, '/push-token', {body: {token: `token-${index}`}});
+    const listTokens = async () => (await exportAccount(devices[2])).pushTokens.map(({token}) => token);
+    const refreshTokens = async ({refreshToken}) => (await postJson('/auth/refresh', {refreshToken})).body;
+    for (const index of devices.keys()) await sendToken('PUT', index);
+
+    await postJson('/auth/logout', {refreshToken: devices[0].refreshToken});
+    expect((await sendToken('PUT', 0)).status).toBe(401);
+    await refreshTokens(await refreshTokens(devices[1]));
+    expect(await listTokens()).toEqual(['token-1', 'token-2']);
+    await refreshTokens(devices[1]);
+    expect(await listTokens()).toEqual(['token-2']);
+    await sendToken('DELETE', 2);
+    expect(await listTokens()).toEqual([]);
+  });
+
+  test("keeps a push token through a late logout of the device's previous sign-in", async () => {
+    const previous = await signIn();
+    const current = await signIn(previous.subject);
+    for (const device of [previous, current]) await device.request('PUT', '/push-token', {body: {token: 'reused'}});
+    await postJson('/auth/logout', {refreshToken: previous.refreshToken});
+    expect((await exportAccount(current)).pushTokens).toMatchObject([{token: 'reused'}]);
+  });
+
   test('tells a second device of the deletion, and a new sign-in starts empty', async () => {
     const device = await signIn();
     const offlineDevice = await signIn(device.subject);

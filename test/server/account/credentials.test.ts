@@ -4,7 +4,7 @@ import {decodeJwt, SignJWT} from 'jose';
 
 import {purgeExpiredRows} from '../../../server/database/expiry';
 import {dumpTables} from '../support/databaseContents';
-import {createHttpClient} from '../support/httpClient';
+import {createHttpClient, fetchBody} from '../support/httpClient';
 import {createTestAccount, createTestServer} from '../support/testServer';
 
 let server, account;
@@ -40,11 +40,22 @@ describe('access and refresh tokens', () => {
     }
   });
 
+  test("a refresh extends its family's expiry", async () => {
+    await server.database
+      .updateTable('token_families')
+      .set({expires_at: new Date(0)})
+      .execute();
+    const successor = (await refreshTokens(server, account)).body;
+    await purgeExpiredRows(server.database);
+    expect((await refreshTokens(server, successor)).status).toBe(200);
+  });
+
   test('expired credentials are refused, then purged', async () => {
     const deletedAccount = await createTestAccount(server);
     await deletedAccount.request('DELETE', '/account');
     await server.request('POST', '/auth/nonce');
-    for (const tableName of ['auth_nonces', 'refresh_tokens', 'deleted_account_tokens']) {
+    await fetchBody(account, 'PUT', '/push-token', {token: 'expiring'});
+    for (const tableName of ['auth_nonces', 'token_families', 'refresh_tokens', 'deleted_account_tokens']) {
       await server.database
         .updateTable(tableName)
         .set({expires_at: new Date(0)})
@@ -59,6 +70,7 @@ describe('access and refresh tokens', () => {
     expect(await dumpTables(server.database)).toMatchObject({
       auth_nonces: [],
       deleted_account_tokens: [],
+      push_tokens: [],
       refresh_tokens: [expect.stringContaining(activeAccount.id)],
     });
   });

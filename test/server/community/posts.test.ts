@@ -4,14 +4,13 @@ import {sql} from 'kysely';
 
 import {
   countStatuses,
-  createTestAccounts,
   createTestComment,
   createTestPost,
   fetchAllIds,
   fetchAllItems,
   POST_INPUT,
 } from '../support/communityFixtures';
-import {createTestServer} from '../support/testServer';
+import {createTestAccounts, createTestServer} from '../support/testServer';
 
 let server, author, reader;
 beforeAll(async () => {

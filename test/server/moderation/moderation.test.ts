@@ -3,7 +3,6 @@ import {randomUUID} from 'node:crypto';
 import {createRandom} from '../../../dev/sound/random';
 import {
   countStatuses,
-  createTestAccounts,
   createTestComment,
   createTestPost,
   createTestReports,
@@ -11,7 +10,7 @@ import {
   fetchAllItems,
   findPostsWithWrongCounters,
 } from '../support/communityFixtures';
-import {createTestAccount, createTestServer} from '../support/testServer';
+import {createTestAccount, createTestAccounts, createTestServer} from '../support/testServer';
 
 let server, author, moderator, members;
 beforeAll(async () => {

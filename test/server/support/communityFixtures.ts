@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 
-import {createTestAccount, type TestAccount, type TestServer} from './testServer';
+import type {TestAccount, TestServer} from './testServer';
 
 type Client = Pick<TestAccount, 'request'>;
 
@@ -20,9 +20,6 @@ export const createTestComment = (author: Client, postId: string, body = 'Thank 
 
 export const createTestReports = (reporters: Client[], target: {postId: string; commentId?: string}) =>
   Promise.all(reporters.map(reporter => createResource(reporter, '/reports', {...target, reason: 'spam'})));
-
-export const createTestAccounts = (server: TestServer, accountCount: number) =>
-  Promise.all(Array.from({length: accountCount}, () => createTestAccount(server)));
 
 /** Follows `nextCursor` to the end. */
 export async function fetchAllItems(client: Client, path: string, query: Record<string, string> = {}) {

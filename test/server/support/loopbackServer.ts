@@ -8,6 +8,7 @@ export interface HttpRequest {
   url: string;
   headers?: Record<string, string | undefined>;
   body?: unknown;
+  isAborted?(): boolean;
 }
 
 export interface HttpResponse {
@@ -29,6 +30,7 @@ export async function startLoopbackServer(
         url: request.url!,
         headers: request.headers as HttpRequest['headers'],
         body: bytes.length === 0 ? undefined : isJson ? JSON.parse(bytes.toString()) : bytes,
+        isAborted: () => response.destroyed && !response.writableEnded,
       });
       const isBinary = ArrayBuffer.isView(body);
       response.writeHead(status, {

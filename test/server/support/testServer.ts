@@ -85,3 +85,6 @@ export async function createTestAccount(
 }
 
 export type TestAccount = Awaited<ReturnType<typeof createTestAccount>>;
+
+export const createTestAccounts = (server: TestServer, accountCount: number) =>
+  Promise.all(Array.from({length: accountCount}, () => createTestAccount(server)));
