@@ -21,7 +21,7 @@ export function SyncStatusBanner() {
     <View testID="sync-banner" style={CommonStyles.stack}>
       <Banner
         icon={icon}
-        message={cause ? `${message}\n${cause}` : message}
+        message={cause ? `${message} ${cause}` : message}
         severity={hasFailed ? 'warning' : 'info'}
         action={hasFailed ? {label: t('common.retry'), onPress: () => dispatch(requestSync())} : undefined}
       />

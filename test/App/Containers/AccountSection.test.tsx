@@ -23,7 +23,7 @@ test('Settings offers a declined guest move again, retries a refused sync and wa
   server.interceptRoute('POST /sync', () => createErrorResponse(403, 'forbidden'));
   await saveMemberSession(app, {audioByteLength: 1000});
   await screen.findByText(/Your account is not allowed to do that/);
-  expect(screen.getByTestId('sync-status')).toHaveTextContent('1 change is waiting to be backed up');
+  expect(screen.getByTestId('sync-status')).toHaveTextContent('1 change is waiting to be backed up.');
   server.setInterceptor(null);
   await pressText('Try again');
   await screen.findByText(/Delete older measurements with audio/);
