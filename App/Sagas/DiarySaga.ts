@@ -38,7 +38,7 @@ async function storeEntry(storage: ScopeStorage, {id, fields}: ReturnType<typeof
   return (
     (id ? await updateDiaryEntry(storage, id, fields) : null) ??
     (await insertDiaryEntry(storage, fields)) ??
-    (await insertDiaryEntry(storage, {...fields, kind: 'unmeasured', sessionId: null, isExcluded: false}))
+    (await insertDiaryEntry(storage, {...fields, kind: 'unmeasured', sessionId: null}))
   );
 }
 

@@ -1,6 +1,8 @@
 import {labelEvents, type LabelledEvent, type LabelledInterval} from './eventLabels';
-import {MIN_EVENT_GAP_SEC, scanSeries} from './events';
+import {MIN_EVENT_GAP_SEC, scanSeries, type SecondRange} from './events';
 import type {LevelSeries} from './levelSeries';
+import {addLevelsToHistogram, type LevelHistogram} from './percentiles';
+import {invertRanges} from './secondRanges';
 
 /** Instants are Unix milliseconds. */
 export interface SessionInterval {
@@ -35,10 +37,22 @@ export function createSessionEventFinder(thresholdDb: number) {
   };
 }
 
-/** Joins events that cross a session boundary or that two phones measured at once. Omits excluded events. */
-export function joinEvents(events: readonly TimedEvent[]): TimedEvent[] {
+/** Adds the seconds between events, whose LA90 is the background level of a night or a report. */
+export function addBackgroundLevels(
+  histogram: LevelHistogram,
+  {laeq}: LevelSeries,
+  events: readonly SecondRange[],
+  excludedRanges: readonly SecondRange[],
+): void {
+  for (const {startSec, endSec} of invertRanges([...excludedRanges, ...events], laeq.length)) {
+    addLevelsToHistogram(histogram, laeq.subarray(startSec, endSec));
+  }
+}
+
+/** Joins events that cross a session boundary or that two phones measured at once. Omits those with another `isExcluded`. */
+export function joinEvents(events: readonly TimedEvent[], {isExcluded = false} = {}): TimedEvent[] {
   const sortedEvents = events
-    .filter(event => !event.isExcluded)
+    .filter(event => event.isExcluded === isExcluded)
     .sort((first, second) => first.startedAt - second.startedAt);
   const joinedEvents: TimedEvent[] = [];
   // The session that supplied the end of the last joined event. Its own events are already distinct.

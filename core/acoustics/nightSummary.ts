@@ -1,6 +1,12 @@
 import {getExcludedRanges, type LabelledInterval} from './eventLabels';
 import type {SecondRange} from './events';
-import {createSessionEventFinder, joinEvents, type SessionInterval, type TimedEvent} from './eventTimeline';
+import {
+  addBackgroundLevels,
+  createSessionEventFinder,
+  joinEvents,
+  type SessionInterval,
+  type TimedEvent,
+} from './eventTimeline';
 import type {LevelSeries} from './levelSeries';
 import {addLevelsToHistogram, createLevelHistogram, getHistogramLeq, getPercentileLevel} from './percentiles';
 
@@ -19,6 +25,8 @@ export interface NightSummary {
   periods: MeasuredPeriod[];
   events: TimedEvent[];
   excludedEvents: TimedEvent[];
+  /** The loudest second of any event. */
+  peak: {levelDb: number; instant: number; utcOffsetMinutes: number} | null;
   measuredDurationSec: number;
   leqDb: number | null;
   backgroundDb: number | null;
@@ -35,8 +43,10 @@ function concatenateLevels(first: Int16Array, second: Int16Array): Int16Array {
 export function createNightSummariser(thresholdDb: number, entries: readonly LabelledInterval[]) {
   const findSessionEvents = createSessionEventFinder(thresholdDb);
   const histogram = createLevelHistogram();
+  const backgroundHistogram = createLevelHistogram();
   const periods: MeasuredPeriod[] = [];
   const events: TimedEvent[] = [];
+  let peak: NightSummary['peak'] = null;
 
   return {
     addSession(session: SessionInterval & {utcOffsetMinutes: number}, series: LevelSeries): void {
@@ -55,24 +65,31 @@ export function createNightSummariser(thresholdDb: number, entries: readonly Lab
         periods.push(period);
       }
       const offsetSec = period.laeq.length;
-      for (const event of findSessionEvents(session, series, entries)) {
+      const sessionEvents = findSessionEvents(session, series, entries);
+      for (const event of sessionEvents) {
         events.push(event);
-        const {startSec, endSec, isExcluded} = event;
+        const {startSec, endSec, maxDb, isExcluded} = event;
         period.eventRanges.push({startSec: offsetSec + startSec, endSec: offsetSec + endSec, isExcluded});
+        if (isExcluded || maxDb <= (peak?.levelDb ?? 0)) continue;
+        const peakSec = series.lafmax.indexOf(Math.round(maxDb * 10), startSec);
+        peak = {levelDb: maxDb, instant: startedAt + peakSec * 1000, utcOffsetMinutes};
       }
       period.endedAt = endedAt;
       period.laeq = concatenateLevels(period.laeq, series.laeq);
       period.lafmax = concatenateLevels(period.lafmax, series.lafmax);
-      addLevelsToHistogram(histogram, series.laeq, getExcludedRanges(entries, startedAt, series.laeq.length));
+      const excludedRanges = getExcludedRanges(entries, startedAt, series.laeq.length);
+      addLevelsToHistogram(histogram, series.laeq, excludedRanges);
+      addBackgroundLevels(backgroundHistogram, series, sessionEvents, excludedRanges);
     },
 
     getSummary: (): NightSummary => ({
       periods,
       events: joinEvents(events),
-      excludedEvents: events.filter(event => event.isExcluded),
+      excludedEvents: joinEvents(events, {isExcluded: true}),
+      peak,
       measuredDurationSec: periods.reduce((total, period) => total + period.laeq.length, 0),
       leqDb: getHistogramLeq(histogram),
-      backgroundDb: getPercentileLevel(histogram, 90),
+      backgroundDb: getPercentileLevel(backgroundHistogram, 90),
     }),
   };
 }

@@ -1,12 +1,12 @@
 import {getExcludedRanges} from '../acoustics/eventLabels';
-import {createSessionEventFinder} from '../acoustics/eventTimeline';
-import {addLevelsToHistogram, createLevelHistogram, getPercentileLevel} from '../acoustics/percentiles';
+import {addBackgroundLevels, createSessionEventFinder} from '../acoustics/eventTimeline';
+import {createLevelHistogram, getPercentileLevel} from '../acoustics/percentiles';
+import {invertRanges} from '../acoustics/secondRanges';
 import {createCalendarAggregator} from './calendarLevels';
 import {planClips} from './clipCandidates';
 import {createDiaryAggregator} from './diaryRows';
 import {createEventAggregator} from './eventAggregator';
 import {createLimitAssessor} from './limits/limitAssessor';
-import {invertRanges} from './localTime';
 import {createNightAggregator} from './nightStatistics';
 import {computeTotals} from './reportTotals';
 import type {AnalysisRequest, ReportSession} from './reportTypes';
@@ -38,9 +38,7 @@ export async function analyseReport(request: AnalysisRequest) {
     limitAssessor.addSession(session, series, excludedRanges);
     await completeStep();
     calendar.addSession(session, series, includedRanges);
-    for (const {startSec, endSec} of invertRanges([...excludedRanges, ...sessionEvents], session.durationSec)) {
-      addLevelsToHistogram(backgroundHistogram, series.laeq.subarray(startSec, endSec));
-    }
+    addBackgroundLevels(backgroundHistogram, series, sessionEvents, excludedRanges);
     await completeStep();
     eventAggregator.addSession(session, sessionEvents);
     await completeStep();

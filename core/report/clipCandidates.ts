@@ -1,6 +1,7 @@
 import {findMaxDb, getExcludedRanges} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
-import {getSecondRange, hasOverlap, invertRanges, type Interval} from './localTime';
+import {invertRanges} from '../acoustics/secondRanges';
+import {getSecondRange, hasOverlap, type Interval} from './localTime';
 import type {AnalysisRequest, Clip, ReportSession} from './reportTypes';
 
 const CLIP_MARGIN_SEC = 5;

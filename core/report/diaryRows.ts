@@ -26,7 +26,9 @@ export function createDiaryAggregator(sessions: readonly ReportSession[], entrie
     getRows(events: readonly ReportEvent[]): DiaryRow[] {
       const printedIds = new Set<string | null>(measuredRows.map(row => row.id));
       return [
-        ...entries.filter(entry => entry.kind === 'unmeasured').map(entry => ({...entry, maxDb: null})),
+        ...entries
+          .filter(entry => entry.kind === 'unmeasured' && !entry.isExcluded)
+          .map(entry => ({...entry, maxDb: null})),
         ...measuredRows.filter(row => row.maxDb > 0),
         ...events.filter(event => !printedIds.has(event.entryId)).map(event => ({...event, note: '', createdAt: null})),
       ];

@@ -37,10 +37,7 @@ export function createEventAggregator(onEvent: (event: ReportEvent) => void) {
     addSession(session: ReportSession, sessionEvents: TimedEvent[]) {
       utcOffsetBySessionId.set(session.id, session.utcOffsetMinutes);
       pendingEvents = joinEvents(pendingEvents.concat(sessionEvents));
-      const excludedEvents = sessionEvents
-        .filter(event => event.isExcluded)
-        .map(event => ({...event, isExcluded: false}));
-      pendingExcludedEvents = joinEvents(pendingExcludedEvents.concat(excludedEvents));
+      pendingExcludedEvents = joinEvents(pendingExcludedEvents.concat(sessionEvents), {isExcluded: true});
     },
 
     commitEvents(nextStartedAt: number) {

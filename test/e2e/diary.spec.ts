@@ -12,7 +12,12 @@ test('a night sums up its events, gap and limits, and labels and exclusions surv
   await app.seedSessions([
     {...night, startedAt: Date.parse('2026-02-28T23:30Z'), events: [{...footsteps, startSec: 3590}]},
     {...night, startedAt: Date.parse('2026-03-01T00:30Z'), events: [{...footsteps, startSec: 0}]},
-    {...night, startedAt: Date.parse('2026-03-01T01:45Z'), events: [{startSec: 60, durationSec: 30, levelDb: 75}]},
+    {
+      ...night,
+      startedAt: Date.parse('2026-03-01T01:45Z'),
+      endReason: 'interruption',
+      events: [{startSec: 60, durationSec: 30, levelDb: 75}],
+    },
   ]);
   await page.evaluate(action => void window.preview!.store.dispatch(action), setSelectedProfileIds(['who1999']));
   await app.openTab('History');
@@ -20,6 +25,7 @@ test('a night sums up its events, gap and limits, and labels and exclusions surv
   await expect(app.getText('Noise stood out 2 times')).toBeVisible();
   await expect(app.getText('Above 2 of your chosen limits')).toBeVisible();
   await expect(app.getText('Not measured 01:30–01:45 (15 min)')).toBeVisible();
+  await expect(app.getText('This summary ends at 02:45, when measuring was interrupted')).toBeVisible();
   await expect(page.getByTestId('night-duration')).toHaveText('3 h');
   await app.expectAccessible();
 

@@ -5,21 +5,21 @@ import {formatDuration, formatLevelWithUnit, formatTime} from '../../Helpers/For
 import {formatNightTitle, formatTimeRange, joinDetails} from '../../Helpers/SessionFormatting';
 import type {Night} from '../../Stores/NightSummary/InitialState';
 import {AppText} from '../../Components/AppText';
+import {Banner} from '../../Components/Banner';
 import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';
 
-function EventTotals({night: {events, sessions}}: {night: Night}) {
+function EventTotals({night: {events, peak}}: {night: Night}) {
   const {t} = useTranslation();
-  const loudestEvent = events.reduce((loudest, event) => (event.maxDb > loudest.maxDb ? event : loudest));
-  const session = sessions.find(({id}) => id === loudestEvent.sessionId);
+  if (!peak) return null;
   const durationSec = events.reduce((total, event) => total + event.endSec - event.startSec, 0);
   return (
     <>
       <InfoRow
         label={t('nightSummary.loudest')}
         value={t('nightSummary.levelAtTime', {
-          level: formatLevelWithUnit(loudestEvent.maxDb),
-          time: formatTime(loudestEvent.startedAt, session?.utcOffsetMinutes),
+          level: formatLevelWithUnit(peak.levelDb),
+          time: formatTime(peak.instant, peak.utcOffsetMinutes),
         })}
       />
       <InfoRow label={t('nightSummary.eventDuration')} value={formatDuration(durationSec)} />
@@ -31,6 +31,7 @@ export function NightOverview({night}: {night: Night}) {
   const {t} = useTranslation();
   const {sessions, events, excludedEvents, leqDb, backgroundDb} = night;
   const [firstSession, lastSession] = [sessions[0], sessions[sessions.length - 1]];
+  const {endReason, endedAt, utcOffsetMinutes} = lastSession;
   const exceededCount = night.limitResults.filter(result => result.status === 'exceeded').length;
   return (
     <>
@@ -47,8 +48,14 @@ export function NightOverview({night}: {night: Night}) {
           </AppText>
         )}
       </View>
+      {(endReason === 'interruption' || endReason === 'recovered') && (
+        <Banner
+          icon="microphone-off"
+          message={t(`nightSummary.endReasons.${endReason}`, {time: formatTime(endedAt, utcOffsetMinutes)})}
+        />
+      )}
       <InfoCard>
-        {events.length > 0 && <EventTotals night={night} />}
+        <EventTotals night={night} />
         {leqDb !== null && (
           <InfoRow testID="night-avg" label={t('sessionDetail.average')} value={formatLevelWithUnit(leqDb)} />
         )}

@@ -1,6 +1,7 @@
 import type {SecondRange} from '../../acoustics/events';
 import type {LevelSeries} from '../../acoustics/levelSeries';
-import {intersectWithPeriod, invertRanges, type SessionStart} from '../localTime';
+import {invertRanges} from '../../acoustics/secondRanges';
+import {intersectWithPeriod, type SessionStart} from '../localTime';
 import {LIMIT_METRICS, type LimitProfile, type LimitProfileId, type LimitRule} from './limitProfiles';
 import {createMetricEvaluator, type MetricEvaluator} from './metricEvaluators';
 

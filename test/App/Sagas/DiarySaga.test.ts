@@ -34,10 +34,10 @@ it('keeps the text as an unmeasured entry when the session was deleted while the
   const {app, storage, fields} = await prepareEventEntry();
   const {id} = await insertDiaryEntry(storage, {...fields, note: 'Thuds'});
   await deleteSession(storage, fields.sessionId);
-  app.dispatch(submitDiaryEntry({id, fields: {...fields, note: 'Thuds, then shouting'}}));
+  app.dispatch(submitDiaryEntry({id, fields: {...fields, note: 'Thuds, then shouting', isExcluded: true}}));
   await app.waitForState(state => !state.diary.isWriting);
   expect(await listDiaryEntries(storage.database)).toMatchObject([
-    {kind: 'unmeasured', sessionId: null, note: 'Thuds, then shouting'},
+    {kind: 'unmeasured', sessionId: null, note: 'Thuds, then shouting', isExcluded: true},
   ]);
   expect(app.toastMessages).toEqual([expect.stringContaining('has been deleted')]);
 });

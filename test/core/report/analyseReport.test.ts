@@ -71,7 +71,10 @@ describe('analyseReport', () => {
       sources: [{startSec: 300, endSec: 320, levelDb: 75}],
     });
     const analysis = await analyseSessions([session], {
-      entries: [createRangeEntry(session, 300, 320, {isExcluded: true})],
+      entries: [
+        createRangeEntry(session, 300, 320, {isExcluded: true}),
+        createRangeEntry(session, 0, 60, {kind: 'unmeasured', sessionId: null, isExcluded: true}),
+      ],
     });
     expect(analysis).toMatchObject({
       events: [],
