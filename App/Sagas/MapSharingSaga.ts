@@ -15,6 +15,7 @@ import {
   listUnconfirmedSessionIds,
   queueSessionShare,
   queueWithdrawal,
+  revertRefusedShare,
   type PendingShare,
 } from '../Services/Storage/MapSharingRepository';
 import {GUEST_SCOPE, type ScopeStorage} from '../Services/Storage/ScopeStorage';
@@ -48,7 +49,7 @@ function* sendShare(storage: ScopeStorage, backend: ScopedBackend, share: Pendin
     yield* call(confirmShare, storage.database, share);
   } catch (error) {
     if (!hasErrorKind(error, 'invalid', 'forbidden', 'conflict')) throw error;
-    yield* call(queueWithdrawal, storage, share);
+    yield* call(revertRefusedShare, storage, share);
     yield* put(notifyDataChange({origin: 'local'}));
     if (hasErrorCode(error, 'point_withdrawn')) return;
     const message = hasErrorKind(error, 'invalid') ? i18n.t('mapSharing.refused') : getBackendErrorMessage(error);

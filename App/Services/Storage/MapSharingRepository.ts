@@ -4,6 +4,7 @@ import type {SqlExecutor} from './Database';
 import {GUEST_SCOPE, type ScopeStorage} from './ScopeStorage';
 import {applySessionChanges, getSession} from './SessionRepository';
 import {sessionTable} from './SessionTable';
+import {createChangeStamp} from './SyncedTable';
 
 export interface PointReference {
   pointId: string;
@@ -39,6 +40,15 @@ export const queueWithdrawal = (storage: ScopeStorage, {pointId, sessionId}: Poi
     if ((await getSession(transaction, sessionId))?.mapPointId === pointId) {
       await applySessionChanges(storage, transaction, sessionId, {shared: false, mapPointId: null});
     }
+  });
+
+/** Not the member's own edit: it is stamped 1 ms after the version that it corrects, so any later edit wins. */
+export const revertRefusedShare = (storage: ScopeStorage, {pointId, sessionId}: PointReference): Promise<void> =>
+  storage.database.runTransaction(async transaction => {
+    const session = await getSession(transaction, sessionId);
+    if (session?.mapPointId !== pointId) return;
+    const stamp = {...createChangeStamp(storage), updatedAt: session.updatedAt + 1};
+    await sessionTable.writeRecord(transaction, {...session, ...stamp, shared: false, mapPointId: null});
   });
 
 /** Includes points that their session no longer names, such as after its deletion. */

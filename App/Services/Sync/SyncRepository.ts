@@ -93,6 +93,7 @@ export const requeueAllRecords = (database: Database): Promise<void> =>
     await transaction.query("UPDATE diary_entries SET sync_state = 'pending'");
     await transaction.query('DELETE FROM remote_sessions');
     await transaction.query('UPDATE sync_position SET cursor = 0');
+    await transaction.query('UPDATE map_points SET confirmed_mutation_id = NULL');
   });
 
 export async function countRecords(executor: SqlExecutor, syncState: 'pending' | 'error'): Promise<number> {

@@ -2,10 +2,11 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {computeCellId} from '../../../core/geo/cell';
 import {offsetPosition} from '../../../core/geo/distance';
-import {sharePoint, waitForRollUps} from '../../server/map/mapFixtures';
-import {createTestAccount, createTestServer} from '../../server/support/testServer';
+import {sharePoint} from '../../server/map/mapFixtures';
 import {renderTestApp} from '../../support/renderTestApp';
 import {startGuestApp} from '../Sagas/support/accountApp';
+import {createApiMember} from '../Sagas/support/apiMember';
+import {startFakeServer} from '../Services/Sync/support/fakeBackend';
 
 const FIRST_SPOT = {lat: 37.55, lon: 126.97};
 const SECOND_SPOT = offsetPosition(FIRST_SPOT, 0, 3000);
@@ -13,15 +14,13 @@ const [DAY_HOUR, NIGHT_HOUR] = ['2025-03-01T12:00:00+09:00', '2025-03-02T02:00:0
 
 let server;
 
-beforeAll(async () => {
-  server = await createTestServer();
-  const member = await createTestAccount(server);
+beforeEach(async () => {
+  server = await startFakeServer();
+  const member = createApiMember(server);
   await sharePoint(member, FIRST_SPOT, {avgLeqDb: 54.9, hour: DAY_HOUR});
   for (const hour of [DAY_HOUR, DAY_HOUR, NIGHT_HOUR]) await sharePoint(member, SECOND_SPOT, {avgLeqDb: 72, hour});
   await sharePoint(member, offsetPosition(SECOND_SPOT, 200, 0), {avgLeqDb: 30, hour: DAY_HOUR});
-  await waitForRollUps(server);
 });
-afterAll(() => server.close());
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 const emitMapEvent = (name, value) => fireEvent(screen.getByTestId('map-view'), name, value);

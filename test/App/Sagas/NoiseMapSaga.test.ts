@@ -1,6 +1,3 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-
 import {invalidateMapCache, setPeriod} from '../../../App/Stores/MapCache/Actions';
 import {closeMap, locateUser, openMap, setCamera, setViewSize} from '../../../App/Stores/NoiseMap/Actions';
 import {
@@ -11,33 +8,25 @@ import {
   selectUserPosition,
 } from '../../../App/Stores/NoiseMap/Selectors';
 import {computeCellId, getCellCentre} from '../../../core/geo/cell';
-import {createCell} from '../../core/geo/arbitraries';
+import {sharePoint} from '../../server/map/mapFixtures';
 import {createTestServices} from '../../support/createTestServices';
 import {startTestApp} from '../../support/startTestApp';
 import {waitUntil} from '../../support/waitUntil';
+import {startFakeServer} from '../Services/Sync/support/fakeBackend';
+import {createApiMember} from './support/apiMember';
 
 const SEOUL = {lat: 37.55, lon: 126.97};
 const USER_POSITION = {lat: -33.868123, lon: 151.209456};
 
 let server;
-let requests;
-let handleRequest;
-
-const sendCells = (response, avgDb = 50) =>
-  response.end(JSON.stringify({tileLevel: 0, cells: [createCell(SEOUL, avgDb)]}));
 
 beforeEach(async () => {
-  requests = [];
-  handleRequest = response => sendCells(response);
-  server = createServer((request, response) => {
-    requests.push({url: request.url, response});
-    handleRequest(response);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  server = await startFakeServer();
+  await sharePoint(createApiMember(server), SEOUL);
 });
-afterEach(() => server.close().closeAllConnections());
 
-const createServices = () => createTestServices({config: {apiBaseUrl: `http://127.0.0.1:${server.address().port}`}});
+const createServices = () => createTestServices({config: {apiBaseUrl: server.url}});
+const listViewUrls = () => server.listRequests('GET /map/cells').map(request => request.url);
 
 async function openMapApp(services = createServices()) {
   const app = await startTestApp({services});
@@ -85,25 +74,24 @@ test('"My location" explains a refusal, and a late fix does not undo a pan', asy
 });
 
 test('quick movements make one request, and abort the one in flight', async () => {
-  handleRequest = () => undefined;
+  const {processed} = server.holdResponses('GET /map/cells');
   const app = await openMapApp();
-  await waitUntil(() => requests.length === 1);
-  handleRequest = response => sendCells(response, 61);
+  await processed;
+  server.setInterceptor(null);
   for (const zoom of [10, 11, 12]) app.dispatch(setCamera({...SEOUL, zoom}));
   await waitForStatus(app, 'ready');
-  expect(requests).toHaveLength(2);
-  expect(requests[0].response.destroyed).toBe(true);
-  expect(selectClusters(app.getState())).toMatchObject([{avgDb: 61}]);
+  expect(server.listRequests('GET /map/cells').map(request => request.isAborted())).toEqual([true, false]);
+  expect(selectClusters(app.getState())).toMatchObject([{avgDb: 50}]);
 });
 
 test('after three retries, the cells of an earlier launch remain as stale until the connection returns', async () => {
   const firstApp = await openMapApp();
   await waitUntil(() => readPersistedMap(firstApp).includes('avgDb'));
-  requests = [];
-  handleRequest = response => response.writeHead(503).end();
+  const failRequest = jest.fn(() => ({status: 503}));
+  server.setInterceptor(failRequest);
   const app = await openMapApp(firstApp.services.restartProcess());
   await waitForStatus(app, 'unavailable');
-  expect(requests).toHaveLength(4);
+  expect(failRequest).toHaveBeenCalledTimes(4);
   expect(selectAreCellsStale(app.getState())).toBe(true);
   expect(selectClusters(app.getState())).toHaveLength(1);
 
@@ -111,10 +99,10 @@ test('after three retries, the cells of an earlier launch remain as stale until 
   app.dispatch(setPeriod('night'));
   expect(selectClusters(app.getState())).toEqual([]);
 
-  handleRequest = response => sendCells(response);
+  server.setInterceptor(null);
   app.services.networkStatus.setStatus({isOnline: true});
   await waitForStatus(app, 'ready');
-  expect(requests.at(-1).url).toContain('period=night');
+  expect(listViewUrls().at(-1)).toContain('period=night');
   expect(selectAreCellsStale(app.getState())).toBe(false);
 });
 
@@ -125,5 +113,5 @@ test("requests bypass HTTP caches after the member's own change", async () => {
   app.dispatch(invalidateMapCache());
   app.dispatch(openMap());
   await waitForStatus(app, 'ready');
-  expect(requests.map(request => request.url.includes('cacheKey='))).toEqual([false, true]);
+  expect(listViewUrls().map(url => url.includes('cacheKey='))).toEqual([false, true]);
 });
