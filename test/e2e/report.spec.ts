@@ -69,6 +69,7 @@ test('Acceptance check 8: report export', async ({app, page}) => {
   await app.expectAccessible();
   const download = await exportPdf(app);
   await expect(page.getByTestId('report-row')).toHaveCount(3);
+  await expect(page.getByTestId('report-row').first()).toContainText('<b>층간소음</b> & more');
   await app.toast.click();
   await app.expectAccessible();
 

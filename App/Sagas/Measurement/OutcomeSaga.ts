@@ -6,6 +6,7 @@ import {i18n} from '../../Localization';
 import type {Session} from '../../Models/Session';
 import {queueSessionShare} from '../../Services/Storage/MapSharingRepository';
 import {updateSession} from '../../Services/Storage/SessionRepository';
+import type {RootState} from '../../Stores';
 import {setNote, setShouldShare} from '../../Stores/Measurement/Actions';
 import {selectShouldShare} from '../../Stores/Measurement/Selectors';
 import {notifyDataChange, setForeground, showToast} from '../../Stores/Runtime/Actions';
@@ -77,6 +78,8 @@ export function* openOutcome(run: MeasurementRun) {
   const [session] = getSavedSessions(run);
   while (!(yield* select(selectIsForeground))) yield* take(setForeground);
   if (!session || (yield* select(selectAccountScope)) !== run.storage.accountScope || !navigation.isReady()) return;
+  // A measurement can end by itself, and navigating would discard a note that is being typed for another session.
+  if (yield* select((state: RootState) => state.sessionDetail.noteEditorStatus !== 'closed')) return;
   if (run.night) {
     yield* put(updateSettings({unseenNight: null}));
     navigation.navigate('NightSummary', {nightId: run.night.nightId});

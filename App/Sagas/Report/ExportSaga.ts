@@ -12,6 +12,7 @@ import {BackendError} from '../../Services/Backend/BackendError';
 import {loadClip, type LoadedClip} from '../../Services/Report/ClipLoader';
 import {documentText, formatDateRange} from '../../Services/Report/DocumentText';
 import {writeEvidenceArchive} from '../../Services/Report/EvidenceArchive';
+import {DeletedSessionError} from '../../Services/Report/ReportLoader';
 import {tryRemovePath} from '../../Services/Storage/FileRemoval';
 import {insertReport, readWholeFile} from '../../Services/Storage/ReportRepository';
 import {loadSavedReports, openPreview, setActiveExport} from '../../Stores/Reports/Actions';
@@ -63,6 +64,11 @@ function* printPdf(html: string) {
   return bytes;
 }
 
+function* verifySessions({sessions}: ReportAnalysis) {
+  const deletedCount = sessions.length - (yield* loadSelectedSessions(sessions.map(session => session.id))).length;
+  if (deletedCount > 0) throw new DeletedSessionError(`${deletedCount} analysed sessions no longer exist`);
+}
+
 function* produceReport(format: ExportFormat, range: DateRange, analysis: ReportAnalysis) {
   const storage = yield* getActiveStorage();
   const details = {...(yield* select(selectReportDetails))};
@@ -84,6 +90,7 @@ function* produceReport(format: ExportFormat, range: DateRange, analysis: Report
   );
   yield* put(setActiveExport({format, progress: pdfShare / 2}));
   const pdf = yield* printPdf(html);
+  yield* verifySessions(analysis);
   yield* put(setActiveExport({format, progress: pdfShare}));
 
   yield* shareReportFile(range, format, function* writeFile(path) {
@@ -114,11 +121,14 @@ export function* runExport(format: ExportFormat) {
   const {analysis} = preview;
   try {
     yield* put(setActiveExport({format, progress: 0}));
-    const sessions = yield* loadSelectedSessions(analysis.sessions.map(session => session.id));
-    // The user must see the changed figures before they are handed over.
-    if (sessions.length < analysis.sessions.length) yield* put(openPreview());
-    else yield* produceReport(format, range, analysis);
+    yield* verifySessions(analysis);
+    yield* produceReport(format, range, analysis);
   } catch (error) {
+    if (error instanceof DeletedSessionError) {
+      // The user must see the changed figures before they are handed over.
+      yield* put(openPreview());
+      return;
+    }
     yield* reportFailure(
       error instanceof BackendError
         ? i18n.t('report.export.downloadFailed', {cause: getBackendErrorMessage(error)})

@@ -12,9 +12,13 @@ import {getLevelSeries} from '../Storage/SessionRepository';
 /** Covers every UTC offset, and a session that runs past the last midnight. */
 const QUERY_MARGIN_MS = 2 * SECONDS_PER_DAY * 1000;
 
+export class DeletedSessionError extends Error {
+  override name = 'DeletedSessionError';
+}
+
 export async function loadRequiredSeries({database}: ScopeStorage, sessionId: string) {
   const series = await getLevelSeries(database, sessionId);
-  if (!series) throw new Error(`Session ${sessionId} has no samples`);
+  if (!series) throw new DeletedSessionError(`Session ${sessionId} has no samples`);
   return series;
 }
 

@@ -19,6 +19,7 @@ import {
 } from '../../../App/Stores/Measurement/Selectors';
 import {requestPermission} from '../../../App/Stores/Permissions/Actions';
 import {setForeground} from '../../../App/Stores/Runtime/Actions';
+import {setNoteEditorStatus} from '../../../App/Stores/SessionDetail/Actions';
 import {beginMeasurement, endMeasurement, readSessions, waitForMeasurementStatus} from '../../support/measurement';
 import {startTestApp} from '../../support/startTestApp';
 import {crashAtEveryWrite} from '../../support/storage';
@@ -139,6 +140,16 @@ describe('microphone faults', () => {
     const [session] = await readSessions(app);
     expect(session).toMatchObject({durationSec: 8, endReason: 'interruption'});
     expect(await readRecordedRanges(app, session)).toMatchObject([{startSec: 0, endSec: 8}]);
+  });
+
+  it('does not replace a Session Detail whose note is being edited', async () => {
+    const app = await startMeasuringApp();
+    await app.microphone.emitTone({durationSec: 5});
+    app.dispatch(setNoteEditorStatus('open'));
+    app.microphone.emitInterruption();
+    await waitForMeasurementStatus(app, 'idle');
+    expect(await readSessions(app)).toHaveLength(1);
+    expect(app.navigation.navigate).not.toHaveBeenCalled();
   });
 
   it('keeps zeros that sound follows, and ends after ten trailing seconds of them', async () => {

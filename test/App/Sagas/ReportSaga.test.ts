@@ -79,6 +79,17 @@ it('shows new figures instead of exporting a session that was deleted after the 
   expect(app.services.share.sharedFiles).toEqual([]);
 });
 
+it.each(['pdf', 'zip'])('shows new figures when a session is deleted during a %s export', async format => {
+  const app = await openBuilder();
+  await previewReport(app);
+  const {pdf} = app.services;
+  const {renderPdf} = pdf;
+  pdf.renderPdf = html => deleteSession(app.storage, app.sessions[0].id).then(() => renderPdf.call(pdf, html));
+  await runExport(app, format);
+  expect([...app.toastMessages, ...app.services.share.sharedFiles]).toEqual([]);
+  await app.waitForState(state => selectPreview(state).analysis?.totals.sessionCount === 2);
+});
+
 it('keeps the PDF encrypted, removes its plaintext at the next launch, and deletes it on request', async () => {
   const app = await openBuilder();
   app.dispatch(updateReportDetails({complainantName: ' A Tenant ', description: 'First complaint'}));
