@@ -30,6 +30,8 @@ interface SharedArchive {
 
 const selectExportedSettings = ({settings, limits, calibration}: RootState) => ({
   ...settings,
+  // It can name another account's scope.
+  unseenNight: undefined,
   _persist: undefined,
   limits: {...limits, _persist: undefined},
   calibration,

@@ -113,7 +113,7 @@ export async function writeDataArchive(request: DataArchiveRequest): Promise<num
     }
   }
 
-  const notes = includesAudio ? omissionLines : [i18n.t('dataExport.omissions.allAudio')];
+  const notes = includesAudio ? omissionLines : [...omissionLines, i18n.t('dataExport.omissions.allAudio')];
   await zip.addEntry('README.txt', [i18n.t('dataExport.readme'), ...notes].join('\n'));
   await zip.finish();
   return omissionLines.length;

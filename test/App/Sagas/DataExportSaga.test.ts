@@ -63,12 +63,16 @@ test("a guest's archive holds sessions, levels, diary, audio and reports, but no
   expect(readJson('reports.json')).toMatchObject([{unitLabel: 'Flat 4'}]);
   expect(readText(Object.keys(entries).find(name => name.endsWith('_report-1.pdf')))).toBe('%PDF-1.4');
   expect(readJson('settings.json')).toMatchObject({eventThresholdDb: 10});
+  expect(readJson('settings.json')).not.toHaveProperty('unseenNight');
   const {samples, durationSec} = decodeWav(entries[`audio/${stem}.wav`]);
   expect(durationSec).toBe(20);
   expect(computeDbfs(samples) + 112.35).toBeCloseTo(60, 0);
   expect(Object.keys(entries).filter(name => /37\.569|126\.977/.test(readText(name)))).toEqual([]);
 
-  expect((await runExport(app, {includesAudio: false})).audioNames).toEqual([]);
+  await app.services.fileSystem.removePath(`${storage.directory}/reports`);
+  const partialExport = await runExport(app, {includesAudio: false});
+  expect(partialExport.audioNames).toEqual([]);
+  expect(partialExport.readText('README.txt')).toMatch(/the saved report is damaged.*\nYou chose to leave audio out/);
   expect(listCachedPaths(app)).toHaveLength(1);
 });
 
