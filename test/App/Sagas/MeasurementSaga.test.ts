@@ -219,6 +219,16 @@ describe('storage faults', () => {
     expect(await readRecordedRanges(app, session)).toMatchObject([{startSec: 0, endSec: 5}]);
   });
 
+  it('removes an audio file without a key at launch', async () => {
+    const {services, getStorage} = await startTestApp();
+    const audioDirectory = `${(await getStorage()).directory}/audio`;
+    await services.fileSystem.createDirectory(audioDirectory);
+    await services.fileSystem.writeBytes(`${audioDirectory}/orphan.nda`, Uint8Array.of(1));
+    expect(listAudioPaths({services})).toHaveLength(1);
+    const app = await startTestApp({services: services.restartProcess()});
+    await app.waitForState(() => listAudioPaths(app).length === 0);
+  });
+
   it('loses at most 6 s of levels and audio in a crash at any write', async () => {
     const crashCount = await crashAtEveryWrite({
       prepare: async services => ({app: await startTestApp({services, settings: RECORDING_SETTINGS}), emittedSec: 0}),

@@ -91,6 +91,16 @@ it('records only an event and its margins in events mode', async () => {
   expect(ranges).toMatchObject([{startSec: 45, endSec: 58}]);
 });
 
+it("continues an event's margin in the next session's recording", async () => {
+  mockTimeZone(Date.UTC(2027, 2, 28, 1));
+  const app = await startNightApp(3600, 'events');
+  await app.microphone.emitTone({levelDb: 60, durationSec: 10.2});
+  await app.microphone.emitTone({levelDb: 30, durationSec: 10, chunkDurationSec: 1});
+  const [, session] = await endMeasurement(app);
+  const {ranges} = await findRecordedRanges(await openRecording(await app.getStorage(), session.recordingId));
+  expect(ranges).toMatchObject([{startSec: 0, endSec: 4}]);
+});
+
 it('remembers an unopened night across a restart', async () => {
   const app = await startNightApp(60);
   app.dispatch(setForeground(false));
