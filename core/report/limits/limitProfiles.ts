@@ -1,8 +1,7 @@
 import {MAX_NIGHT_DURATION_SEC} from '../../contracts/sessionLimits';
 import {getPeriodDurationSec, type DailyPeriod} from '../localTime';
 
-export const LIMIT_PROFILE_IDS = ['who1999', 'korea2023', 'custom'] as const;
-export type LimitProfileId = (typeof LIMIT_PROFILE_IDS)[number];
+export type LimitProfileId = 'who1999' | 'korea2023' | 'custom';
 
 export type LimitMetric =
   /** LAeq over all that was measured in the period, assessed from `minDurationSec`. */

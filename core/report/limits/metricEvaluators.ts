@@ -3,7 +3,7 @@ import type {LevelSeries} from '../../acoustics/levelSeries';
 import {computeMeanLevel, ENERGY_BY_LEVEL, sumEnergy} from '../levelSums';
 import type {LimitMetric} from './limitProfiles';
 
-export interface MetricOutcome {
+interface MetricOutcome {
   isExceeded: boolean;
   /** The highest value of the metric. */
   levelDb: number;
