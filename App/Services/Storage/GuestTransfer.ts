@@ -12,7 +12,8 @@ import {sessionTable} from './SessionTable';
 import {createChangeStamp} from './SyncedTable';
 import {copyVerifiedFile} from './VerifiedFileCopy';
 
-const BATCH_SIZE = 50;
+/** Each commit rewrites most index pages, since IDs are random. A batch holds at most 18 MB of samples. */
+const BATCH_SIZE = 200;
 
 export interface GuestDataCounts {
   sessionCount: number;

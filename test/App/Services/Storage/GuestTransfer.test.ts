@@ -124,11 +124,11 @@ it('moves sessions, samples, audio, diary entries and reports, and queues them f
 
 it('moves several batches and reports progress', async () => {
   const {guest, account} = await openScopes(createTestServices());
-  await insertSampleSessions(guest, Array(125).fill({durationSec: 5}));
+  await insertSampleSessions(guest, Array(250).fill({durationSec: 5}));
   const fractions = [];
   await moveGuestData(guest, account, fraction => fractions.push(fraction));
-  expect(await listSessions(account.database)).toHaveLength(125);
-  expect(fractions).toEqual([0.4, 0.8, 1, 1]);
+  expect(await listSessions(account.database)).toHaveLength(250);
+  expect(fractions).toEqual([0.8, 1, 1]);
 });
 
 it('loses nothing when the app is killed at any write, and finishes when repeated', async () => {
