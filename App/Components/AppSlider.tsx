@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {clamp} from '../../core/clamp';
 import {Sizes, usePalette} from '../Theme';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
@@ -31,7 +32,7 @@ export function AppSlider(props: AppSliderProps) {
   // Accessibility values must be integers, and the library treats a value of 0 as unset, so both count steps.
   const maxStepIndex = Math.ceil((maximumValue - minimumValue) / step);
   const stepIndex = Math.round((value - minimumValue) / step);
-  const clampValue = (nextValue: number) => Math.min(maximumValue, Math.max(minimumValue, nextValue));
+  const clampValue = (nextValue: number) => clamp(nextValue, minimumValue, maximumValue);
 
   return (
     <View

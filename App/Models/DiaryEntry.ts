@@ -1,4 +1,5 @@
 import type {DiaryEntryKind, Effect, NoiseType, Room} from '../../core/contracts/enums';
+import {sanitiseText} from '../../core/contracts/text';
 import type {SyncState} from './Session';
 
 /**
@@ -23,3 +24,10 @@ export interface DiaryEntry {
   updatedAt: number;
   deletedAt: number | null;
 }
+
+export type NewDiaryEntry = Omit<DiaryEntry, 'id' | 'createdAt' | 'syncState' | 'updatedAt' | 'deletedAt'>;
+
+export const EMPTY_DESCRIPTION = {noiseType: null, room: null, effect: null, note: '', isExcluded: false};
+
+export const hasDescription = ({noiseType, room, effect, note}: NewDiaryEntry): boolean =>
+  Boolean(noiseType || room || effect || sanitiseText(note));

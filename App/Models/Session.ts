@@ -1,25 +1,19 @@
-import type {Band, CalibrationMethod, EndReason} from '../../core/contracts/enums';
+import type {LevelStatistics} from '../../core/acoustics/statistics';
+import type {CalibrationMethod, EndReason} from '../../core/contracts/enums';
 
 export type SyncState = 'local' | 'pending' | 'synced' | 'error';
 
 /** Instants are Unix milliseconds. */
-export interface Session {
+export interface Session extends LevelStatistics {
   id: string;
   accountScope: string;
   startedAt: number;
   endedAt: number;
   utcOffsetMinutes: number;
-  durationSec: number;
-  minDb: number;
-  maxDb: number;
-  avgLeqDb: number;
-  peakCount: number;
-  band: Band;
   offsetDb: number;
   fullScaleDb: number;
   calibrationMethod: CalibrationMethod;
   deviceModel: string;
-  clippedSecondCount: number;
   endReason: EndReason;
   /** Common to the sessions of one overnight measurement. */
   nightId: string | null;

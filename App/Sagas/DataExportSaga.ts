@@ -2,7 +2,7 @@ import {call, put, race, select, take, takeLeading} from 'typed-redux-saga';
 
 import {getBackendErrorMessage} from '../Helpers/BackendErrorMessage';
 import {formatByteLength} from '../Helpers/ByteFormatting';
-import {formatInstant} from '../Helpers/Formatting';
+import {formatIsoDate} from '../Helpers/Formatting';
 import {i18n} from '../Localization';
 import {BackendError} from '../Services/Backend/BackendError';
 import {estimateAudioByteLength, InsufficientSpaceError, writeDataArchive} from '../Services/DataExport/DataArchive';
@@ -55,7 +55,7 @@ function* exportData(sharedArchive: SharedArchive, {payload: options}: ReturnTyp
     const settings = yield* select(selectExportedSettings);
     if (sharedArchive.directory) yield* call(fileSystem.removePath, sharedArchive.directory);
     directory = yield* call(createPlaintextDirectory, dependencies);
-    const path = `${directory}/NoiseDocket-data-${formatInstant(Date.now(), 'YYYY-MM-DD')}.zip`;
+    const path = `${directory}/NoiseDocket-data-${formatIsoDate(Date.now())}.zip`;
 
     const omissionCount = yield* runAsyncTask(({dispatch, signal}) =>
       writeDataArchive({

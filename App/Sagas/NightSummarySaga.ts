@@ -13,10 +13,10 @@ import {closeNightSummary, openNightSummary, setNight, setNightFailure} from '..
 import {selectOpenNightId} from '../Stores/NightSummary/Selectors';
 import {notifyDataChange} from '../Stores/Runtime/Actions';
 import {selectEventThresholdDb} from '../Stores/SessionDetail/Selectors';
-import {updateSettings} from '../Stores/Settings/Actions';
+import {isSettingUpdate} from '../Stores/Settings/Actions';
 import {getActiveStorage} from './SagaContext';
 
-const isThresholdChange = (action: Action) => updateSettings.match(action) && 'eventThresholdDb' in action.payload;
+const isThresholdChange = (action: Action) => isSettingUpdate(action, 'eventThresholdDb');
 
 function* loadNight() {
   const nightId = yield* select(selectOpenNightId);

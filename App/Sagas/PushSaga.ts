@@ -10,7 +10,7 @@ import {openSystemSettings} from '../Stores/Permissions/Actions';
 import {openNotifiedPost, toggleNotifications} from '../Stores/Push/Actions';
 import {setAccountScope, setForeground, setNetworkStatus, showToast} from '../Stores/Runtime/Actions';
 import {selectIsForeground, selectIsOnline} from '../Stores/Runtime/Selectors';
-import {updateSettings} from '../Stores/Settings/Actions';
+import {isSettingUpdate, updateSettings} from '../Stores/Settings/Actions';
 import {selectSettings} from '../Stores/Settings/Selectors';
 import {getActiveBackend} from './BackendAccess';
 import {getDependencies, reportFailure} from './SagaContext';
@@ -47,7 +47,7 @@ function* watchRegistrationChanges() {
   const triggerChannel = yield* actionChannel(
     (action: {type: string}) =>
       [setAccountScope, setNetworkStatus, setForeground].some(({type}) => type === action.type) ||
-      (updateSettings.match(action) && 'areNotificationsEnabled' in action.payload),
+      isSettingUpdate(action, 'areNotificationsEnabled'),
     buffers.sliding(1),
   );
   for (;;) {

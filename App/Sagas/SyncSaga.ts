@@ -14,7 +14,7 @@ import {getSyncSummary, requeueRejectedItems} from '../Services/Sync/SyncReposit
 import {selectIsSignedIn} from '../Stores/Account/Selectors';
 import {notifyDataChange, setForeground, setNetworkStatus} from '../Stores/Runtime/Actions';
 import {selectIsOnline} from '../Stores/Runtime/Selectors';
-import {updateSettings} from '../Stores/Settings/Actions';
+import {isSettingUpdate} from '../Stores/Settings/Actions';
 import {finishSync, requestSync, setSyncProgress, setSyncSummary} from '../Stores/Sync/Actions';
 import {selectCanUploadLargeRecordings} from '../Stores/Sync/Selectors';
 import {runAsyncTask, type TaskContext} from './AsyncTask';
@@ -27,7 +27,7 @@ const isSyncTrigger = (action: Action) =>
   setNetworkStatus.match(action) ||
   (setForeground.match(action) && action.payload) ||
   isLocalChange(action) ||
-  (updateSettings.match(action) && 'isMeteredUploadAllowed' in action.payload);
+  isSettingUpdate(action, 'isMeteredUploadAllowed');
 
 const createSyncOptions = ({dispatch, signal}: TaskContext) => ({
   signal,

@@ -21,3 +21,5 @@ export interface DatabaseDriver {
   /** Removes a closed database and its journal. Idempotent. */
   deleteDatabase(location: DatabaseLocation): Promise<void>;
 }
+
+export const getDatabasePath = ({directory, name}: DatabaseLocation): string => `${directory}/${name}`;

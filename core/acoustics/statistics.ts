@@ -1,3 +1,4 @@
+import {clamp} from '../clamp';
 import type {Band} from '../contracts/enums';
 import {classifyBand, MAX_LEVEL_DB, MIN_LEVEL_DB} from './bands';
 import type {MeterSecond} from './meter';
@@ -30,7 +31,7 @@ export const convertEnergyToLevel = (energy: number): number => 10 * Math.log10(
 /** Converts a mean square in 16-bit sample units to a calibrated, clamped and rounded level. */
 export function computeLevel(meanSquare: number, {fullScaleDb, offsetDb}: LevelCalibration): number {
   const levelDb = convertEnergyToLevel(meanSquare / FULL_SCALE_AMPLITUDE ** 2) + fullScaleDb + offsetDb;
-  return roundLevel(Math.min(MAX_LEVEL_DB, Math.max(MIN_LEVEL_DB, levelDb)));
+  return roundLevel(clamp(levelDb, MIN_LEVEL_DB, MAX_LEVEL_DB));
 }
 
 /** The energy mean, not rounded. `weights`, such as durations, default to 1. */

@@ -1,3 +1,5 @@
+import {clamp} from '../clamp';
+
 /** Predictor (int16), then step index, sample count, peak amplitude and level correction (uint16), little-endian. */
 const BLOCK_HEADER_BYTE_LENGTH = 10;
 const CORRECTION_UNIT = 2 ** 14;
@@ -21,7 +23,7 @@ STEP_SIZES.forEach((step, stepIndex) => {
   for (let code = 0; code < CODE_COUNT; code++) {
     const magnitude = (step >> 3) + (code & 4 ? step : 0) + (code & 2 ? step >> 1 : 0) + (code & 1 ? step >> 2 : 0);
     DELTAS.push(code & 8 ? 0 - magnitude : magnitude);
-    NEXT_STEP_INDICES.push(Math.min(STEP_SIZES.length - 1, Math.max(0, stepIndex + STEP_INDEX_CHANGES[code & 7])));
+    NEXT_STEP_INDICES.push(clamp(stepIndex + STEP_INDEX_CHANGES[code & 7], 0, STEP_SIZES.length - 1));
   }
 });
 

@@ -1,3 +1,5 @@
+import {clamp} from '../clamp';
+
 /** −1 dBFS. */
 const TARGET_PEAK = 29_200;
 /** 46 dB. A 50 dB sound is captured at about −62 dBFS. */
@@ -6,8 +8,7 @@ const MAX_GAIN = 200;
 const MAX_GAIN_RATIO_PER_SEC = 1.26;
 
 /** The largest factor that does not clip `peak`. It is an integer, so the amplification can be undone exactly. */
-export const computeAudibleGain = (peak: number): number =>
-  Math.max(1, Math.min(MAX_GAIN, Math.floor(TARGET_PEAK / peak)));
+export const computeAudibleGain = (peak: number): number => clamp(Math.floor(TARGET_PEAK / peak), 1, MAX_GAIN);
 
 /** Returns the gain at each boundary of consecutive one-second blocks, so one loud block leaves the rest audible. */
 export function computeGainEnvelope(blockPeaks: readonly number[], maxInitialGain = MAX_GAIN): number[] {

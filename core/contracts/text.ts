@@ -27,3 +27,5 @@ export function createTextSchema(minCharacterCount: number, maxCharacterCount: n
     }, `must have ${minCharacterCount} to ${maxCharacterCount} characters`)
     .meta({minLength: minCharacterCount, maxLength: maxCharacterCount});
 }
+
+export const collapseWhitespace = (text: string): string => text.replace(/\s+/g, ' ');

@@ -2,6 +2,7 @@
 import {strToU8} from 'fflate';
 
 import {encodeRecord} from '../binaryRecord';
+import {clamp} from '../clamp';
 
 const MAX_UINT16 = 0xffff;
 const MAX_UINT32 = 0xffffffff;
@@ -24,7 +25,7 @@ export interface ZipEntry {
 }
 
 function encodeDosTime(date: Date) {
-  const yearOffset = Math.min(127, Math.max(0, date.getFullYear() - 1980));
+  const yearOffset = clamp(date.getFullYear() - 1980, 0, 127);
   return encodeRecord([
     [2, (date.getHours() << 11) | (date.getMinutes() << 5) | (date.getSeconds() >> 1)],
     [2, (yearOffset << 9) | ((date.getMonth() + 1) << 5) | date.getDate()],

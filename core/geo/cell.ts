@@ -1,3 +1,5 @@
+import {clamp} from '../clamp';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -18,8 +20,6 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_ROW = -100_000;
 const MAX_ROW = 99_999;
 const CELL_ID_PATTERN = /^(0|-?[1-9]\d{0,5}):(0|-?[1-9]\d{0,5})$/;
-
-export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 
 /** Rounds to about 1 cm. */
 export const roundCoordinate = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;

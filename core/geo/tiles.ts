@@ -1,4 +1,5 @@
-import {CELL_SIZE_DEG, clamp, computeRow, roundCoordinate, type BoundingBox} from './cell';
+import {clamp} from '../clamp';
+import {CELL_SIZE_DEG, computeRow, roundCoordinate, type BoundingBox} from './cell';
 
 const MAX_TILE_COUNT = 4096;
 /** The finest level at which the whole world spans at most MAX_TILE_COUNT tiles. */

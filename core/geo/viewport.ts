@@ -1,4 +1,5 @@
-import {clamp, RADIANS_PER_DEGREE, type BoundingBox, type Coordinates} from './cell';
+import {clamp} from '../clamp';
+import {RADIANS_PER_DEGREE, type BoundingBox, type Coordinates} from './cell';
 import {wrapLongitude} from './distance';
 
 export interface Camera extends Coordinates {

@@ -1,4 +1,5 @@
 import {MAX_LEVEL_DB, MIN_LEVEL_DB} from '../acoustics/bands';
+import {clamp} from '../clamp';
 
 const MIN_AXIS_TOP_DB = 80;
 const TIME_TICK_STEPS_SEC = [1, 2, 5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200];
@@ -12,7 +13,7 @@ export interface LevelAxis {
 
 /** An axis from MIN_LEVEL_DB that shows every band and `highestLevelDb`. */
 export function createLevelAxis(highestLevelDb: number, plotHeight: number): LevelAxis {
-  const topDb = Math.min(MAX_LEVEL_DB, Math.max(MIN_AXIS_TOP_DB, Math.ceil(highestLevelDb / 10) * 10));
+  const topDb = clamp(Math.ceil(highestLevelDb / 10) * 10, MIN_AXIS_TOP_DB, MAX_LEVEL_DB);
   const stepDb = topDb > MIN_AXIS_TOP_DB || plotHeight < 120 ? 20 : 10;
   const ticksDb = [];
   for (let tickDb = MIN_LEVEL_DB; tickDb <= topDb; tickDb += stepDb) ticksDb.push(tickDb);

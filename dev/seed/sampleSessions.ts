@@ -1,8 +1,9 @@
 import {getUtcOffsetMinutes} from '../../App/Helpers/Formatting';
+import type {NewDiaryEntry} from '../../App/Models/DiaryEntry';
 import type {Session} from '../../App/Models/Session';
 import {createRecorder} from '../../App/Services/Audio/Recorder';
 import {CAPTURE_SAMPLE_RATE_HZ} from '../../App/Services/AudioCaptureService';
-import {insertDiaryEntry, type NewDiaryEntry} from '../../App/Services/Storage/DiaryRepository';
+import {insertDiaryEntry} from '../../App/Services/Storage/DiaryRepository';
 import {finaliseRecording} from '../../App/Services/Storage/RecordingRepository';
 import type {ScopeStorage} from '../../App/Services/Storage/ScopeStorage';
 import {insertSession, type NewSession} from '../../App/Services/Storage/SessionRepository';

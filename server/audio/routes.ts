@@ -1,14 +1,12 @@
 import {z} from 'zod';
 
-import {AUDIO_PART_BYTE_LENGTH, uploadProgressSchema} from '../../core/contracts/audio';
+import {AUDIO_PART_BYTE_LENGTH, BINARY_CONTENT_TYPE, uploadProgressSchema} from '../../core/contracts/audio';
 import {idParamsSchema} from '../../core/contracts/primitives';
 import {getMember, requireMember} from '../auth/guards';
 import type {Server, ServerContext} from '../context';
 import {CONTENT_RANGE_PATTERN, parseContentRange, parseRange, RANGE_PATTERN} from './byteRanges';
 import {createAudioStream, getAudioByteLength} from './download';
 import {saveAudioPart} from './upload';
-
-const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 const binarySchema = z.unknown().meta({type: 'string', format: 'binary'});
 const binaryResponse = {description: 'Ciphertext', content: {[BINARY_CONTENT_TYPE]: {schema: binarySchema}}};

@@ -5,7 +5,7 @@ import {Pressable, View} from 'react-native';
 import {CommonStyles, Sizes} from '../../Theme';
 import {useCommunityStyles} from './CommunityScreenStyle';
 import type {Post} from '../../../core/contracts/community';
-import {sanitiseText} from '../../../core/contracts/text';
+import {collapseWhitespace, sanitiseText} from '../../../core/contracts/text';
 import {AppText} from '../../Components/AppText';
 import {AuthorLine} from '../../Components/AuthorLine';
 import {Icon, type IconName} from '../../Components/Icon';
@@ -13,8 +13,6 @@ import {Tag} from '../../Components/Tag';
 
 /** More than two lines hold, and little enough for a screen reader. */
 const EXCERPT_LENGTH = 240;
-
-const collapseWhiteSpace = (text: string) => text.replace(/\s+/g, ' ');
 
 function Counter({icon, count, label}: {icon: IconName; count: number; label: string}) {
   const styles = useCommunityStyles();
@@ -47,9 +45,9 @@ export const PostRow = memo(function PostRow({post, isOwn, onPress}: PostRowProp
       style={({pressed}) => [styles.postRow, pressed && CommonStyles.pressed]}
     >
       <AuthorLine content={post} isOwn={isOwn} />
-      <AppText variant="bold">{collapseWhiteSpace(post.title)}</AppText>
+      <AppText variant="bold">{collapseWhitespace(post.title)}</AppText>
       <AppText variant="small" numberOfLines={2}>
-        {collapseWhiteSpace(sanitiseText(post.body.slice(0, EXCERPT_LENGTH)))}
+        {collapseWhitespace(sanitiseText(post.body.slice(0, EXCERPT_LENGTH)))}
       </AppText>
       <View style={styles.postFooter}>
         <Tag label={t(`community.categories.${post.category}`)} />

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual, useDispatch} from 'react-redux';
 
+import type {NewDiaryEntry} from '../../Models/DiaryEntry';
 import {useAppSelector} from '../../Stores/Hooks';
 import {formatDateTime, formatDuration} from '../../Helpers/Formatting';
 import {joinDetails} from '../../Helpers/SessionFormatting';
 import type {StackScreenProps} from '../../Navigators/Routes';
-import type {NewDiaryEntry} from '../../Services/Storage/DiaryRepository';
 import {requestDiaryEntryDeletion, submitDiaryEntry} from '../../Stores/Diary/Actions';
 import {selectIsWritingDiary} from '../../Stores/Diary/Selectors';
 import {Banner} from '../../Components/Banner';

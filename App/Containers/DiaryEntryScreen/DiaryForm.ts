@@ -3,8 +3,7 @@ import moment from 'moment';
 import {getUtcOffsetMinutes} from '../../Helpers/Formatting';
 import {MAX_NOTE_LENGTH} from '../../../core/contracts/sessionLimits';
 import {countCharacters} from '../../../core/contracts/text';
-import type {DiaryEntry} from '../../Models/DiaryEntry';
-import {EMPTY_DESCRIPTION, hasDescription, type NewDiaryEntry} from '../../Services/Storage/DiaryRepository';
+import {EMPTY_DESCRIPTION, hasDescription, type DiaryEntry, type NewDiaryEntry} from '../../Models/DiaryEntry';
 
 const MS_PER_MINUTE = 60_000;
 const DEFAULT_DURATION_MS = 10 * MS_PER_MINUTE;

@@ -3,10 +3,9 @@ import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import type {TimedEvent} from '../../../core/acoustics/eventTimeline';
-import type {DiaryEntry} from '../../Models/DiaryEntry';
+import {EMPTY_DESCRIPTION, type DiaryEntry, type NewDiaryEntry} from '../../Models/DiaryEntry';
 import type {Session} from '../../Models/Session';
 import type {StackNavigation} from '../../Navigators/Routes';
-import {EMPTY_DESCRIPTION, type NewDiaryEntry} from '../../Services/Storage/DiaryRepository';
 import {requestExclusionChange} from '../../Stores/Diary/Actions';
 import {pausePlayback, startPlayback} from '../../Stores/Playback/Actions';
 import {selectIsPlaying, selectPlaybackCursorSec} from '../../Stores/Playback/Selectors';

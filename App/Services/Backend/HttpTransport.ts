@@ -1,10 +1,10 @@
 import {create, type ApiResponse} from 'apisauce';
 import {strFromU8} from 'fflate';
 
+import {BINARY_CONTENT_TYPE} from '../../../core/contracts/audio';
 import {BackendError, getErrorKind} from './BackendError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 export interface BackendRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

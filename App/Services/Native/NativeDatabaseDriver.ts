@@ -1,13 +1,11 @@
 import type * as OpSqlite from '@op-engineering/op-sqlite';
 
-import type {DatabaseDriver, DatabaseLocation, SqlRow} from '../DatabaseDriver';
+import {getDatabasePath, type DatabaseDriver, type SqlRow} from '../DatabaseDriver';
 import type {FileSystemService} from '../FileSystemService';
 
 const KEY_HEX_PATTERN = /^[0-9a-f]{64}$/;
 // The main file goes last, so that no journal outlives its database.
 const DATABASE_FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
-
-const getDatabasePath = ({directory, name}: DatabaseLocation) => `${directory}/${name}`;
 
 /** The library returns each BLOB as an ArrayBuffer. */
 function convertBlobs(rows: Record<string, OpSqlite.Scalar>[]): SqlRow[] {

@@ -1,13 +1,9 @@
 import {sanitiseText} from '../../../core/contracts/text';
-import type {DiaryEntry} from '../../Models/DiaryEntry';
+import {hasDescription, type DiaryEntry, type NewDiaryEntry} from '../../Models/DiaryEntry';
 import type {SqlExecutor} from './Database';
 import type {ScopeStorage} from './ScopeStorage';
 import {getSession} from './SessionRepository';
 import {createChangeStamp, defineSyncedTable, type PageRequest} from './SyncedTable';
-
-export type NewDiaryEntry = Omit<DiaryEntry, 'id' | 'createdAt' | 'syncState' | 'updatedAt' | 'deletedAt'>;
-
-export const EMPTY_DESCRIPTION = {noiseType: null, room: null, effect: null, note: '', isExcluded: false};
 
 export const diaryTable = defineSyncedTable<DiaryEntry>(
   'diary_entries',
@@ -107,9 +103,6 @@ export const deleteDiaryEntry = (storage: ScopeStorage, id: string): Promise<voi
     const entry = await getDiaryEntry(transaction, id);
     if (entry) await diaryTable.deleteRecord(storage, transaction, entry);
   });
-
-export const hasDescription = ({noiseType, room, effect, note}: NewDiaryEntry): boolean =>
-  Boolean(noiseType || room || effect || sanitiseText(note));
 
 /** Sets or clears the exclusion of an event's time range, and keeps what the user wrote about it. Idempotent. */
 export const setEventExclusion = (storage: ScopeStorage, eventEntry: NewDiaryEntry): Promise<void> =>

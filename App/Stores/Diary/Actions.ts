@@ -1,7 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 
-import type {DiaryEntry} from '../../Models/DiaryEntry';
-import type {NewDiaryEntry} from '../../Services/Storage/DiaryRepository';
+import type {DiaryEntry, NewDiaryEntry} from '../../Models/DiaryEntry';
 
 export const loadDiary = createAction('diary/loadDiary');
 export const loadNextDiaryPage = createAction('diary/loadNextDiaryPage');

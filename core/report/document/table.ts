@@ -1,3 +1,4 @@
+import {collapseWhitespace} from '../../contracts/text';
 import {wrapLines} from './lineWrapping';
 import {html} from './markup';
 import type {Block, PageLayout} from './pageLayout';
@@ -28,7 +29,6 @@ function estimateCellHeight(text: string, width: number): number {
 }
 
 /** A row never splits across pages, so line breaks must not make it taller than one. */
-const collapseWhitespace = (text: string) => text.replace(/\s+/g, ' ');
 
 /** Returns the function that adds a row. */
 export function startTable(layout: PageLayout, columns: readonly Column[]) {

@@ -1,5 +1,6 @@
 import {useRef, useSyncExternalStore, type CSSProperties} from 'react';
 
+import {clamp} from '../../../core/clamp';
 import {DataSection, PermissionSection, PhoneSection} from './PhoneSections';
 import {SoundSection} from './SoundSection';
 
@@ -12,7 +13,7 @@ function subscribeToResize(listener: () => void) {
 }
 
 /** Shrinks the phone in a short window so that its tab bar stays in view. The app still lays out at 390×844. */
-const computePhoneScale = () => Math.max(MIN_PHONE_SCALE, Math.min(1, window.innerHeight / PHONE_HEIGHT_WITH_MARGINS));
+const computePhoneScale = () => clamp(window.innerHeight / PHONE_HEIGHT_WITH_MARGINS, MIN_PHONE_SCALE, 1);
 
 export function PreviewPage() {
   const frame = useRef<HTMLIFrameElement>(null);

@@ -1,7 +1,7 @@
 import {transfer, wrap} from 'comlink';
 
 import type {Services} from '../../../App/Services';
-import type {DatabaseLocation} from '../../../App/Services/DatabaseDriver';
+import {getDatabasePath} from '../../../App/Services/DatabaseDriver';
 import {simulation} from '../deviceState';
 import {browserKeystore} from './browserKeystore';
 import {fileOperations} from './opfsFiles';
@@ -9,8 +9,6 @@ import type {StorageOperations} from './storageWorker';
 
 const SIMULATED_FREE_BYTES = {low: 150e6, full: 0};
 const GROWING_STATEMENT = /^\s*(INSERT|UPDATE|REPLACE)\b/i;
-
-const getDatabasePath = ({directory, name}: DatabaseLocation) => `${directory}/${name}`;
 
 /** A file has one writer at a time and cannot be read meanwhile, so operations run in call order. */
 const runExclusively = async <Result>(operation: () => Promise<Result>): Promise<Result> =>

@@ -1,4 +1,5 @@
-import {EMPTY_DESCRIPTION, insertDiaryEntry, listDiaryEntries} from '../../../App/Services/Storage/DiaryRepository';
+import {EMPTY_DESCRIPTION} from '../../../App/Models/DiaryEntry';
+import {insertDiaryEntry, listDiaryEntries} from '../../../App/Services/Storage/DiaryRepository';
 import {deleteSession} from '../../../App/Services/Storage/SessionDeletion';
 import {loadDiary, requestExclusionChange, submitDiaryEntry} from '../../../App/Stores/Diary/Actions';
 import {insertSampleSessions} from '../../../dev/seed/sampleSessions';

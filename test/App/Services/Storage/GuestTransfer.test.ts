@@ -1,4 +1,5 @@
-import {EMPTY_DESCRIPTION, insertDiaryEntry, listDiaryEntries} from '../../../../App/Services/Storage/DiaryRepository';
+import {EMPTY_DESCRIPTION} from '../../../../App/Models/DiaryEntry';
+import {insertDiaryEntry, listDiaryEntries} from '../../../../App/Services/Storage/DiaryRepository';
 import {countGuestData, moveGuestData} from '../../../../App/Services/Storage/GuestTransfer';
 import {
   getAudioDirectory,

@@ -1,4 +1,5 @@
-import {EMPTY_DESCRIPTION, insertDiaryEntry} from '../../../../App/Services/Storage/DiaryRepository';
+import {EMPTY_DESCRIPTION} from '../../../../App/Models/DiaryEntry';
+import {insertDiaryEntry} from '../../../../App/Services/Storage/DiaryRepository';
 import {removeOrphanRecordings} from '../../../../App/Services/Storage/RecordingRepository';
 import {deleteSession} from '../../../../App/Services/Storage/SessionDeletion';
 import {getSession, updateSession} from '../../../../App/Services/Storage/SessionRepository';
