@@ -29,7 +29,7 @@ export function AppBar({title, menuItems = [], onBack}: AppBarProps) {
         variant="heading"
         colour="onBrand"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         style={styles.title}
       >
         {title}

@@ -1,6 +1,6 @@
 import {Text, type TextProps} from 'react-native';
 
-import {Typography, usePalette, type Palette} from '../Theme';
+import {getMaxFontScale, Typography, usePalette, type Palette} from '../Theme';
 
 export type PaletteColour = Exclude<keyof Palette, 'bands'>;
 
@@ -11,5 +11,11 @@ interface AppTextProps extends TextProps {
 
 export function AppText({variant = 'body', colour = 'text', style, ...textProps}: AppTextProps) {
   const palette = usePalette();
-  return <Text style={[Typography[variant], {color: palette[colour]}, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[Typography[variant], {color: palette[colour]}, style]}
+      {...textProps}
+    />
+  );
 }

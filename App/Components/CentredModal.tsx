@@ -1,10 +1,10 @@
-import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useRef, type ReactNode} from 'react';
+import {ScrollView, View, type LayoutChangeEvent} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {CommonStyles, createThemedStyles, Sizes} from '../Theme';
+import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../Theme';
 import {AppText} from './AppText';
 
 const FADE_DURATION_MS = 120;
@@ -12,16 +12,29 @@ const FADE_DURATION_MS = 120;
 interface CentredModalProps {
   title: string;
   children: ReactNode;
+  /** Pinned below content that scrolls, unless the keyboard needs the space. */
+  buttons?: ReactNode;
   onDismiss?(): void;
 }
 
 /** Open while mounted. Closing has no animation, since iOS cannot present a modal while another is leaving. */
-export function CentredModal({title, children, onDismiss}: CentredModalProps) {
+export function CentredModal({title, children, buttons, onDismiss}: CentredModalProps) {
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   // The modal's own `avoidKeyboard` does nothing on Android, where an edge-to-edge window is not resized.
   const keyboardHeight = useKeyboardState(state => state.height);
+  const scrollView = useRef<ScrollView>(null);
+  const previousContent = useRef({title, height: Infinity});
+  const buttonGroup = buttons && <View style={styles.buttons}>{buttons}</View>;
+
+  /** Shows an error message that is appended below the visible part. A new title is a new step. */
+  function revealNewContent({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (title !== previousContent.current.title) scrollView.current?.scrollTo({y: 0, animated: false});
+    else if (layout.height > previousContent.current.height && keyboardHeight === 0) scrollView.current?.scrollToEnd();
+    previousContent.current = {title, height: layout.height};
+  }
+
   return (
     <Modal
       isVisible
@@ -36,17 +49,28 @@ export function CentredModal({title, children, onDismiss}: CentredModalProps) {
       onBackButtonPress={() => onDismiss?.()}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={CommonStyles.padded} keyboardShouldPersistTaps="handled">
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {children}
+        <ScrollView ref={scrollView} persistentScrollbar keyboardShouldPersistTaps="handled">
+          <View style={CommonStyles.padded} onLayout={revealNewContent}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {children}
+          </View>
+          {keyboardHeight > 0 && buttonGroup}
         </ScrollView>
+        {keyboardHeight === 0 && buttonGroup}
       </View>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
-  dialog: {maxHeight: '90%', borderRadius: Sizes.cardRadius, backgroundColor: palette.surface},
+  dialog: {
+    maxHeight: '90%',
+    borderWidth: 1,
+    borderColor: palette.separator,
+    borderRadius: Sizes.cardRadius,
+    backgroundColor: palette.surface,
+  },
+  buttons: {gap: Spacing.sm, padding: Spacing.md, paddingTop: Spacing.sm},
 }));

@@ -1,8 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {CommonStyles} from '../Theme';
 import {AppText} from './AppText';
 import {CentredModal} from './CentredModal';
 import {PrimaryButton} from './PrimaryButton';
@@ -23,24 +21,29 @@ interface ConfirmationModalProps {
 export function ConfirmationModal(props: ConfirmationModalProps) {
   const {t} = useTranslation();
   return (
-    <CentredModal title={props.title} onDismiss={() => !props.isBusy && props.onCancel()}>
+    <CentredModal
+      title={props.title}
+      onDismiss={() => !props.isBusy && props.onCancel()}
+      buttons={
+        <>
+          <PrimaryButton
+            label={props.confirmLabel}
+            variant={props.isDestructive ? 'danger' : 'filled'}
+            isDisabled={props.isConfirmDisabled}
+            isBusy={props.isBusy}
+            onPress={props.onConfirm}
+          />
+          <PrimaryButton
+            label={props.cancelLabel ?? t('common.cancel')}
+            variant="outlined"
+            isDisabled={props.isBusy}
+            onPress={props.onCancel}
+          />
+        </>
+      }
+    >
       {props.message ? <AppText>{props.message}</AppText> : null}
       {props.children}
-      <View style={CommonStyles.stack}>
-        <PrimaryButton
-          label={props.confirmLabel}
-          variant={props.isDestructive ? 'danger' : 'filled'}
-          isDisabled={props.isConfirmDisabled}
-          isBusy={props.isBusy}
-          onPress={props.onConfirm}
-        />
-        <PrimaryButton
-          label={props.cancelLabel ?? t('common.cancel')}
-          variant="outlined"
-          isDisabled={props.isBusy}
-          onPress={props.onCancel}
-        />
-      </View>
     </CentredModal>
   );
 }

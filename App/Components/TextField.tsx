@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography, usePalette} from '../Theme';
+import {CommonStyles, createThemedStyles, getMaxFontScale, Sizes, Spacing, Typography, usePalette} from '../Theme';
 import {countCharacters} from '../../core/contracts/text';
 import {AppText} from './AppText';
 
@@ -26,7 +26,7 @@ export function TextField({label, errorMessage, maxCharacterCount, style, ...inp
         <AppText variant="small" colour="secondaryText" style={CommonStyles.fill}>
           {label}
         </AppText>
-        {maxCharacterCount !== undefined && (
+        {maxCharacterCount !== undefined && characterCount > 0 && (
           <AppText variant="small" colour={excessCount > 0 ? 'danger' : 'secondaryText'}>
             {t('common.characterCount', {characterCount, maxCharacterCount})}
           </AppText>
@@ -34,6 +34,7 @@ export function TextField({label, errorMessage, maxCharacterCount, style, ...inp
       </View>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={getMaxFontScale('body')}
         placeholderTextColor={palette.secondaryText}
         style={[
           styles.input,

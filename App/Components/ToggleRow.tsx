@@ -17,6 +17,7 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 export function ToggleRow({role = 'switch', isChecked, onChange, ...rowProps}: ToggleRowProps) {
   const {checkedIcon, uncheckedIcon, size} = INDICATORS[role];
   const enabledColour = isChecked ? 'link' : 'inputBorder';
+  const disabledColour = isChecked ? 'inputBorder' : 'separator';
   return (
     <ListRow
       {...rowProps}
@@ -27,7 +28,7 @@ export function ToggleRow({role = 'switch', isChecked, onChange, ...rowProps}: T
         <Icon
           name={isChecked ? checkedIcon : uncheckedIcon}
           size={size}
-          colour={rowProps.isDisabled ? 'separator' : enabledColour}
+          colour={rowProps.isDisabled ? disabledColour : enabledColour}
         />
       }
     />

@@ -12,5 +12,5 @@ export const describeLimitPeriod = ({name, startMinute, endMinute}: LimitRule['p
 /** "Exceeded on 3 of 21 nights". */
 export function describeLimitStatus({status, period, assessedCount, exceededDayNumbers}: LimitResult): string {
   const periods = i18n.t(`limits.periodCounts.${period.name}`, {count: assessedCount});
-  return i18n.t(`limits.statuses.${status}`, {exceededCount: exceededDayNumbers.length, periods});
+  return i18n.t(`limits.statuses.${status}`, {count: assessedCount, exceededCount: exceededDayNumbers.length, periods});
 }

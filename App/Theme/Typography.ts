@@ -1,5 +1,7 @@
 import type {TextStyle} from 'react-native';
 
+const MAX_SCALED_FONT_SIZE = 36;
+
 // Each name is both the Android asset name and the iOS PostScript name.
 export const FontFamilies = {regular: 'Roboto-Regular', bold: 'Roboto-Bold'} as const;
 
@@ -14,3 +16,7 @@ export const Typography = {
   figure: {fontFamily: FontFamilies.bold, fontSize: 30, lineHeight: 36, fontVariant: ['tabular-nums']},
   level: {fontFamily: FontFamilies.bold, fontSize: 80, lineHeight: 88, fontVariant: ['tabular-nums']},
 } satisfies Record<string, TextStyle>;
+
+/** Limits the system's font scale. Type that is already large grows less, so that a word still fits on a line. */
+export const getMaxFontScale = (variant: keyof typeof Typography) =>
+  Math.max(1, MAX_SCALED_FONT_SIZE / Typography[variant].fontSize);

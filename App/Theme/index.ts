@@ -2,4 +2,4 @@ export {CommonStyles} from './CommonStyles';
 export {DarkPalette, DimPalette, LightPalette, type Palette} from './Palette';
 export {Sizes, Spacing} from './Spacing';
 export {createThemedStyles, PaletteContext, usePalette} from './ThemeHooks';
-export {FontFamilies, Typography} from './Typography';
+export {FontFamilies, getMaxFontScale, Typography} from './Typography';

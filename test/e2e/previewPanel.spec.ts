@@ -1,7 +1,8 @@
 import {createToneGenerator, readSamples} from '../../dev/sound/generators';
+import {expectAccessible} from './support/accessibility';
 import {encodeWav} from './support/browser';
 import {expect, test} from './support/fixtures';
-import {expectAccessible, storePhoneState} from './support/PreviewApp';
+import {storePhoneState} from './support/PreviewApp';
 
 test('the control panel drives the app in its frame', async ({page, context, server}) => {
   const phone = page.frameLocator('iframe');

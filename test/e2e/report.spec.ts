@@ -124,9 +124,9 @@ test('five bouts of footsteps in a quiet hour exceed both Korean impact limits i
   expect(pages[0]).toEqual(
     expect.arrayContaining([
       '1 1 5 56.0 28.0',
-      'Loudest moment Night 23:00–07:00 45 56.0 Exceeded on 1 of 1 night',
-      'Impact, 1-minute average Night 22:00–06:00 34 45.3 Exceeded on 1 of 1 night',
-      'Impact, maximum, 3 times in an hour Night 22:00–06:00 52 56.0 Exceeded on 1 of 1 night',
+      'Loudest moment Night 23:00–07:00 45 56.0 Exceeded (1 night)',
+      'Impact, 1-minute average Night 22:00–06:00 34 45.3 Exceeded (1 night)',
+      'Impact, maximum, 3 times in an hour Night 22:00–06:00 52 56.0 Exceeded (1 night)',
       'Airborne, 5-minute average Night 22:00–06:00 40 38.6 Not exceeded (1 night)',
       'Impact, 1-minute average Day 06:00–22:00 39 – Not assessed: not measured',
       'Loudest moment Night 22:00–07:00 56.5 56.0 Not exceeded (1 night)',

@@ -13,7 +13,6 @@ import {changeCalibration, resetComparison, startComparison} from '../../Stores/
 import {selectComparison} from '../../Stores/Calibration/Selectors';
 import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';
-import {LinkButton} from '../../Components/LinkButton';
 import {ListRow} from '../../Components/ListRow';
 import {PrimaryButton} from '../../Components/PrimaryButton';
 import {ScreenLayout} from '../../Components/ScreenLayout';
@@ -62,11 +61,23 @@ export function CalibrationScreen({navigation}: StackScreenProps<'Calibration'>)
       };
       return <PrimaryButton label={t('calibration.result.save')} onPress={saveOffset} />;
     }
-    return <PrimaryButton label={t('common.next')} onPress={step === 'reference' ? submitReference : showNextStep} />;
+    return (
+      <>
+        {step === 'measure' && (
+          <PrimaryButton variant="outlined" label={t('calibration.measure.repeat')} onPress={requestComparison} />
+        )}
+        <PrimaryButton label={t('common.next')} onPress={step === 'reference' ? submitReference : showNextStep} />
+      </>
+    );
   }
 
   return (
-    <ScreenLayout title={t('calibration.title')} onBack={showPreviousStep} footer={renderFooter()}>
+    <ScreenLayout
+      title={t('calibration.title')}
+      scrollResetKey={step}
+      onBack={showPreviousStep}
+      footer={renderFooter()}
+    >
       <WizardStep {...position} title={t(`calibration.${step}.title`)} message={t(`calibration.${step}.message`)}>
         {step === 'prepare' && (
           <View>
@@ -76,9 +87,6 @@ export function CalibrationScreen({navigation}: StackScreenProps<'Calibration'>)
           </View>
         )}
         {step === 'measure' && <ComparisonPanel comparison={comparison} />}
-        {step === 'measure' && comparison.status === 'complete' && (
-          <LinkButton label={t('calibration.measure.repeat')} onPress={requestComparison} />
-        )}
         {step === 'reference' && (
           <TextField
             autoFocus

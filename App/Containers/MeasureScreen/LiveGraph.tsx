@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {LIVE_GRAPH_HEIGHT} from './MeasureScreenStyle';
+import {LIVE_GRAPH_HEIGHT_RATIO} from './MeasureScreenStyle';
 import {formatLevel} from '../../Helpers/Formatting';
 import {i18n} from '../../Localization';
 import {LIVE_GRAPH_DURATION_SEC} from '../../Models/Measurement';
@@ -16,6 +17,7 @@ function formatTimeTick(offsetSec: number) {
 export function LiveGraph() {
   const {t} = useTranslation();
   const levels = useAppSelector(selectRecentLevels);
+  const height = Math.round(useWindowDimensions().height * LIVE_GRAPH_HEIGHT_RATIO);
   const label =
     levels.length === 0
       ? t('measure.graph.emptyLabel')
@@ -28,7 +30,7 @@ export function LiveGraph() {
       label={label}
       levels={levels}
       durationSec={LIVE_GRAPH_DURATION_SEC}
-      height={LIVE_GRAPH_HEIGHT}
+      height={height}
       formatTimeTick={formatTimeTick}
     />
   );

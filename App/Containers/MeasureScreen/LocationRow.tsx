@@ -5,7 +5,6 @@ import {useAppSelector} from '../../Stores/Hooks';
 import {selectLocationStatus} from '../../Stores/Measurement/Selectors';
 import {openSystemSettings, requestPermission} from '../../Stores/Permissions/Actions';
 import {selectPermissionStatus} from '../../Stores/Permissions/Selectors';
-import {LinkButton} from '../../Components/LinkButton';
 import {ListRow} from '../../Components/ListRow';
 
 export function LocationRow() {
@@ -29,7 +28,7 @@ export function LocationRow() {
           icon="map-marker-off-outline"
           title={t('measure.location.off')}
           subtitle={t('measure.location.blocked')}
-          trailing={<LinkButton label={t('common.openSettings')} onPress={() => dispatch(openSystemSettings())} />}
+          onPress={() => dispatch(openSystemSettings())}
         />
       );
     case 'granted':

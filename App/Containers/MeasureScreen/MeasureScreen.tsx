@@ -16,6 +16,7 @@ import {AppText} from '../../Components/AppText';
 import {LinkButton} from '../../Components/LinkButton';
 import {ListRow} from '../../Components/ListRow';
 import type {PopupMenuItem} from '../../Components/PopupMenu';
+import {PrimaryButton} from '../../Components/PrimaryButton';
 import {ScreenLayout} from '../../Components/ScreenLayout';
 import {StatusView} from '../../Components/StatusView';
 import {ToggleRow} from '../../Components/ToggleRow';
@@ -35,7 +36,8 @@ import {UnseenNightBanner} from './UnseenNightBanner';
 export function MeasureScreen({navigation}: TabScreenProps<'Measure'>) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const isIdle = useAppSelector(selectMeasurementStatus) === 'idle';
+  const status = useAppSelector(selectMeasurementStatus);
+  const isIdle = status === 'idle';
   const isBlocked = useAppSelector(state => selectPermissionStatus(state, 'microphone')) === 'blocked';
   const calibration = useAppSelector(state => selectRunCalibration(state) ?? selectCalibration(state));
   const shouldShare = useAppSelector(selectShouldShare);
@@ -46,15 +48,16 @@ export function MeasureScreen({navigation}: TabScreenProps<'Measure'>) {
       <ScreenLayout
         title={t('tabs.Measure')}
         footer={
-          <LinkButton label={t('measure.blocked.askAgain')} onPress={() => dispatch(requestPermission('microphone'))} />
+          <>
+            <PrimaryButton label={t('common.openSettings')} onPress={() => dispatch(openSystemSettings())} />
+            <LinkButton
+              label={t('measure.blocked.askAgain')}
+              onPress={() => dispatch(requestPermission('microphone'))}
+            />
+          </>
         }
       >
-        <StatusView
-          icon="microphone-off"
-          title={t('measure.blocked.title')}
-          message={t('measure.blocked.message')}
-          action={{label: t('common.openSettings'), onPress: () => dispatch(openSystemSettings())}}
-        />
+        <StatusView icon="microphone-off" title={t('measure.blocked.title')} message={t('measure.blocked.message')} />
       </ScreenLayout>
     );
   }
@@ -65,7 +68,12 @@ export function MeasureScreen({navigation}: TabScreenProps<'Measure'>) {
     {label: t('calibration.title'), icon: 'tune', onSelect: () => navigation.navigate('Calibration')},
   ];
   return (
-    <ScreenLayout title={t('tabs.Measure')} menuItems={isIdle ? menuItems : []} footer={<StartStopButton />}>
+    <ScreenLayout
+      title={t('tabs.Measure')}
+      menuItems={isIdle ? menuItems : []}
+      scrollResetKey={status}
+      footer={<StartStopButton />}
+    >
       {isIdle ? (
         <UnseenNightBanner onOpenNight={nightId => navigation.navigate('NightSummary', {nightId})} />
       ) : (

@@ -1,6 +1,7 @@
 import {createThemedStyles, Spacing} from '../../Theme';
 
-export const LIVE_GRAPH_HEIGHT = 160;
+/** Of the window's height, so that the statistics below the graph stay in view on a short phone. */
+export const LIVE_GRAPH_HEIGHT_RATIO = 0.19;
 export const SPECTRUM_BAR_HEIGHT = 96;
 
 export const useMeasureStyles = createThemedStyles(palette => ({

@@ -8,6 +8,7 @@ import {ListRow} from '../../Components/ListRow';
 import {PrimaryButton} from '../../Components/PrimaryButton';
 import {ScreenLayout} from '../../Components/ScreenLayout';
 import {WizardStep} from '../../Components/WizardStep';
+import {WaveformIllustration} from './WaveformIllustration';
 
 const STEPS = [
   {
@@ -37,6 +38,7 @@ export function OnboardingScreen() {
   return (
     <ScreenLayout
       title={t('common.appName')}
+      scrollResetKey={step.name}
       onBack={showPreviousStep}
       footer={
         isLastStep ? (
@@ -48,7 +50,7 @@ export function OnboardingScreen() {
     >
       <WizardStep
         {...position}
-        icon={step.icon}
+        illustration={<WaveformIllustration icon={step.icon} />}
         title={t(`onboarding.${step.name}.title`)}
         message={t(`onboarding.${step.name}.message`)}
       >

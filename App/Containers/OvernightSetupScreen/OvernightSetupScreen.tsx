@@ -46,21 +46,21 @@ export function OvernightSetupScreen({navigation}: StackScreenProps<'OvernightSe
   return (
     <ScreenLayout
       title={t('overnight.title')}
+      scrollResetKey={step}
       onBack={showPreviousStep}
       footer={
-        <PrimaryButton
-          label={t(isLastStep ? 'overnight.start' : 'common.next')}
-          isDisabled={violation !== null}
-          onPress={isLastStep ? submitPlan : showNextStep}
-        />
+        <>
+          {' '}
+          {violation && <Banner severity="warning" message={t(`overnight.endTime.${violation}`)} />}
+          <PrimaryButton
+            label={t(isLastStep ? 'overnight.start' : 'common.next')}
+            isDisabled={violation !== null}
+            onPress={isLastStep ? submitPlan : showNextStep}
+          />
+        </>
       }
     >
-      <WizardStep
-        {...position}
-        icon={step === 'endTime' ? 'weather-night' : undefined}
-        title={t(`overnight.${step}.title`)}
-        message={t(`overnight.${step}.message`)}
-      >
+      <WizardStep {...position} title={t(`overnight.${step}.title`)} message={t(`overnight.${step}.message`)}>
         {step === 'endTime' && (
           <DateField
             mode="time"
@@ -90,7 +90,6 @@ export function OvernightSetupScreen({navigation}: StackScreenProps<'OvernightSe
             ))}
           </View>
         )}
-        {violation && <Banner severity="warning" message={t(`overnight.endTime.${violation}`)} />}
         {!violation && step !== 'audio' && (
           <InfoCard>
             {isLastStep && <InfoRow label={t('overnight.endTime.label')} value={formatTime(endsAt)} />}

@@ -1,8 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {CommonStyles} from '../../Theme';
 import {REPORT_REASONS, TEXT_LIMITS, type ReportReason} from '../../../core/contracts/community';
 import {countCharacters, sanitiseText} from '../../../core/contracts/text';
 import {AppText} from '../../Components/AppText';
@@ -25,7 +23,21 @@ export function ReportDialog({title, isBusy, children, onConfirm, onCancel}: Rep
   const [text, setText] = useState('');
   return (
     // With typed text, only Cancel closes the dialog.
-    <CentredModal title={title} onDismiss={() => !isBusy && text === '' && onCancel()}>
+    <CentredModal
+      title={title}
+      onDismiss={() => !isBusy && text === '' && onCancel()}
+      buttons={
+        <>
+          <PrimaryButton
+            label={t('contentReport.send')}
+            isDisabled={!reason || countCharacters(text) > TEXT_LIMITS.reportText.max}
+            isBusy={isBusy}
+            onPress={() => reason && onConfirm({reason, text: sanitiseText(text)})}
+          />
+          <PrimaryButton label={t('common.cancel')} variant="outlined" isDisabled={isBusy} onPress={onCancel} />
+        </>
+      }
+    >
       <AppText variant="small">{t('contentReport.message')}</AppText>
       <ChoiceChips
         label={t('contentReport.reason')}
@@ -40,15 +52,6 @@ export function ReportDialog({title, isBusy, children, onConfirm, onCancel}: Rep
         onChangeText={setText}
       />
       {children}
-      <View style={CommonStyles.stack}>
-        <PrimaryButton
-          label={t('contentReport.send')}
-          isDisabled={!reason || countCharacters(text) > TEXT_LIMITS.reportText.max}
-          isBusy={isBusy}
-          onPress={() => reason && onConfirm({reason, text: sanitiseText(text)})}
-        />
-        <PrimaryButton label={t('common.cancel')} variant="outlined" isDisabled={isBusy} onPress={onCancel} />
-      </View>
     </CentredModal>
   );
 }

@@ -4,6 +4,7 @@ import {createThemedStyles, Spacing} from '../../Theme';
 
 export const DAILY_CHART_HEIGHT = 190;
 export const MIN_DAY_COLUMN_WIDTH = 34;
+export const MAX_CELL_FONT_SCALE = 1.4;
 
 export const usePreviewStyles = createThemedStyles(palette => ({
   tableRow: {
@@ -11,7 +12,8 @@ export const usePreviewStyles = createThemedStyles(palette => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: palette.separator,
   },
-  levelCell: {minWidth: 38, textAlign: 'right', fontVariant: ['tabular-nums']},
+  cells: {flexDirection: 'row'},
+  levelCell: {width: '17%', textAlign: 'right', fontVariant: ['tabular-nums']},
   chart: {height: DAILY_CHART_HEIGHT},
   progress: {flexGrow: 1, justifyContent: 'center', gap: Spacing.md},
 }));

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles, usePalette} from '../../Theme';
-import {usePreviewStyles} from './ReportPreviewScreenStyle';
+import {MAX_CELL_FONT_SCALE, usePreviewStyles} from './ReportPreviewScreenStyle';
 import {formatDateTime, formatDuration, formatLevel, formatOffset} from '../../Helpers/Formatting';
 import {joinDetails} from '../../Helpers/SessionFormatting';
 import type {ReportSession} from '../../../core/report/reportTypes';
@@ -35,7 +35,7 @@ function SessionTableRow({session}: {session: ReportSession}) {
       testID="report-row"
       style={styles.tableRow}
     >
-      <View style={CommonStyles.row}>
+      <View style={styles.cells}>
         <AppText variant="smallBold" style={CommonStyles.fill}>
           {start}
         </AppText>
@@ -43,6 +43,7 @@ function SessionTableRow({session}: {session: ReportSession}) {
           <AppText
             key={name}
             variant={index === 0 ? 'smallBold' : 'small'}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             style={[styles.levelCell, index === 0 && {color: palette.bands[session.band]}]}
           >
             {formatLevel(session[name])}
@@ -63,12 +64,19 @@ export function SessionTable({sessions}: {sessions: readonly ReportSession[]}) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <View>
-      <View style={[CommonStyles.row, styles.tableRow]}>
-        <View style={CommonStyles.fill}>
-          <SectionLabel>{t('report.measurements')}</SectionLabel>
-        </View>
+      <SectionLabel>{t('report.measurements')}</SectionLabel>
+      <View style={[styles.cells, styles.tableRow]}>
+        <AppText variant="small" colour="secondaryText" style={CommonStyles.fill}>
+          {t('report.columns.date')}
+        </AppText>
         {LEVEL_COLUMNS.map(name => (
-          <AppText key={name} variant="smallBold" colour="secondaryText" style={styles.levelCell}>
+          <AppText
+            key={name}
+            variant="small"
+            colour="secondaryText"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.levelCell}
+          >
             {t(`report.preview.columns.${name}`)}
           </AppText>
         ))}

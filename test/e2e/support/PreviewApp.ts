@@ -1,7 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {AxeBuilder} from '@axe-core/playwright';
-import {expect, type BrowserContext, type Page} from '@playwright/test';
+import {type BrowserContext, type Page} from '@playwright/test';
 
 import type {PushMessage} from '../../../App/Services/PushService';
 import {requestSignIn} from '../../../App/Stores/Account/Actions';
@@ -9,6 +8,7 @@ import type {SettingsState} from '../../../App/Stores/Settings/InitialState';
 import {SIMULATION_STORAGE_KEY, type Simulation} from '../../../dev/preview/simulation';
 import type {SampleSession} from '../../../dev/seed/sampleSessions';
 import {mergePersistedSettings, PERSISTED_SETTINGS_KEY} from '../../support/persistedSettings';
+import {expectAccessible} from './accessibility';
 
 export interface PhoneState {
   /** Onboarding is complete, and the microphone allowed, unless this says otherwise. */
@@ -31,21 +31,6 @@ export async function storePhoneState(context: BrowserContext, {settings, simula
       }),
     },
   );
-}
-
-export async function expectAccessible(page: Page) {
-  // Contrast is only meaningful once fades have ended.
-  await expect
-    .poll(async () => {
-      const {violations} = await new AxeBuilder({page})
-        .options({resultTypes: ['violations']})
-        .setLegacyMode()
-        .analyze();
-      return violations
-        .filter(({impact}) => impact === 'serious' || impact === 'critical')
-        .flatMap(({id, nodes}) => nodes.map(({html, failureSummary}) => `${id}: ${html}\n${failureSummary}`));
-    })
-    .toEqual([]);
 }
 
 /** Opens the app alone and waits until it has launched. */
