@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import {i18n} from '../Localization';
+import type {DateRange} from '../Models/Report';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -22,6 +23,11 @@ export const formatTime = (instant: number, utcOffsetMinutes?: number): string =
 
 export const formatDateTime = (instant: number, utcOffsetMinutes?: number): string =>
   formatInstant(instant, 'D MMM YYYY, HH:mm', utcOffsetMinutes);
+
+export function formatDateRange({fromDate, toDate}: DateRange): string {
+  const [from, to] = [fromDate, toDate].map(date => formatDate(Date.parse(date), 0));
+  return from === to ? from : i18n.t('report.dateRange', {from, to});
+}
 
 export const formatLevel = (levelDb: number): string => levelDb.toFixed(1);
 

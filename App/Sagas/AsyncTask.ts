@@ -1,6 +1,8 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {channel} from 'redux-saga';
-import {call, put, takeEvery} from 'typed-redux-saga';
+import {call} from 'typed-redux-saga';
+
+import {forwardActions} from './ActionForwarding';
 
 export interface TaskContext {
   /** Has no effect once the task has ended or been cancelled. */
@@ -13,9 +15,7 @@ export interface TaskContext {
 export function* runAsyncTask<Result>(task: (context: TaskContext) => Promise<Result>) {
   const actions = channel<UnknownAction>();
   const controller = new AbortController();
-  yield* takeEvery(actions, function* forwardAction(action) {
-    yield* put(action);
-  });
+  yield* forwardActions(actions);
   try {
     return (yield* call(task, {dispatch: actions.put, signal: controller.signal})) as Result;
   } finally {

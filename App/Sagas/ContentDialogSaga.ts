@@ -25,7 +25,7 @@ import {showToast} from '../Stores/Runtime/Actions';
 import {selectAccountScope} from '../Stores/Runtime/Selectors';
 import {getActiveBackend, requireSignIn} from './BackendAccess';
 import {reloadPost} from './PostDetailSaga';
-import {getDependencies} from './SagaContext';
+import {closeScreen} from './SagaContext';
 
 type Target = ContentDialog['target'];
 
@@ -48,8 +48,7 @@ function* closeWithMessage(message: string, severity: 'success' | 'info' = 'succ
 }
 
 function* closePostDetail() {
-  const {navigation} = yield* getDependencies();
-  if (navigation.getCurrentRoute()?.name === 'PostDetail') navigation.goBack();
+  yield* closeScreen('PostDetail');
 }
 
 function* reportTarget(target: Target, details: Pick<ContentReportInput, 'reason' | 'text'>) {

@@ -1,9 +1,9 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import {buffers, eventChannel} from 'redux-saga';
-import {put, takeEvery} from 'typed-redux-saga';
 
 import {setForeground, setNetworkStatus} from '../Stores/Runtime/Actions';
+import {forwardActions} from './ActionForwarding';
 import {getDependencies} from './SagaContext';
 
 export function* watchDeviceState() {
@@ -17,7 +17,5 @@ export function* watchDeviceState() {
       unsubscribe();
     };
   }, buffers.expanding());
-  yield* takeEvery(actionChannel, function* forwardAction(action) {
-    yield* put(action);
-  });
+  yield* forwardActions(actionChannel);
 }

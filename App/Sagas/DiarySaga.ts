@@ -22,7 +22,8 @@ import {
 import {selectDiary} from '../Stores/Diary/Selectors';
 import {notifyDataChange, showToast} from '../Stores/Runtime/Actions';
 import {loadLocalList} from './LocalListLoading';
-import {closeScreen, runLocalWrite} from './LocalWrite';
+import {runLocalWrite} from './LocalWrite';
+import {closeScreen} from './SagaContext';
 
 const loadEntries = () =>
   loadLocalList({

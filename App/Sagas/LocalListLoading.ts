@@ -4,7 +4,7 @@ import {call, put, select, take} from 'typed-redux-saga';
 import type {SqlExecutor} from '../Services/Storage/Database';
 import type {PageCursor, PageRequest} from '../Services/Storage/SyncedTable';
 import type {RootState} from '../Stores';
-import type {LocalList} from '../Stores/LocalList';
+import type {LocalList} from '../Models/LocalList';
 import {getActiveStorage} from './SagaContext';
 
 interface LocalListSource<Item> {

@@ -1,10 +1,9 @@
 import {call, put} from 'typed-redux-saga';
 
 import {i18n} from '../Localization';
-import type {StackRoutes} from '../Navigators/Routes';
 import type {ScopeStorage} from '../Services/Storage/ScopeStorage';
 import {notifyDataChange} from '../Stores/Runtime/Actions';
-import {getActiveStorage, getDependencies, reportFailure} from './SagaContext';
+import {getActiveStorage, reportFailure} from './SagaContext';
 
 /** Announces a successful write. After a failure, shows `failureMessage` and returns null. */
 export function* runLocalWrite<Result>(
@@ -20,10 +19,4 @@ export function* runLocalWrite<Result>(
     yield* reportFailure(failureMessage, error);
     return null;
   }
-}
-
-/** Does nothing when the user has already left the screen. */
-export function* closeScreen(routeName: keyof StackRoutes) {
-  const {navigation} = yield* getDependencies();
-  if (navigation.getCurrentRoute()?.name === routeName) navigation.goBack();
 }

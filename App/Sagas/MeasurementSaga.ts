@@ -23,6 +23,7 @@ import {selectPermissionStatus} from '../Stores/Permissions/Selectors';
 import {setForeground, showToast} from '../Stores/Runtime/Actions';
 import {updateSettings} from '../Stores/Settings/Actions';
 import {selectSettings} from '../Stores/Settings/Selectors';
+import {forwardActions} from './ActionForwarding';
 import {getPositionFix} from './LocationSaga';
 import {captureAudio} from './Measurement/CaptureSaga';
 import {createMeasurementRun, type MeasurementRun} from './Measurement/MeasurementRun';
@@ -44,9 +45,7 @@ function* locateRun(run: MeasurementRun) {
 function* watchRunInputs(run: MeasurementRun) {
   yield* all([
     takeEvery(setNote, ({payload: note}) => void (run.note = note)),
-    takeEvery(run.actionChannel, function* forwardAction(action) {
-      yield* put(action);
-    }),
+    forwardActions(run.actionChannel),
     call(locateRun, run),
   ]);
 }

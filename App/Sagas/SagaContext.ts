@@ -29,3 +29,9 @@ export function* reportFailure(message: string, cause: unknown) {
   console.warn(message, cause);
   yield* put(showToast({severity: 'error', message}));
 }
+
+/** Does nothing when the user has already left the screen. */
+export function* closeScreen(routeName: keyof StackRoutes) {
+  const {navigation} = yield* getDependencies();
+  if (navigation.getCurrentRoute()?.name === routeName) navigation.goBack();
+}

@@ -20,8 +20,8 @@ import {
 import type {SessionDetail, SessionWithLevels} from '../Stores/SessionDetail/InitialState';
 import {selectOpenSessionId} from '../Stores/SessionDetail/Selectors';
 import {stopPlayback} from '../Stores/Playback/Actions';
-import {closeScreen, runLocalWrite} from './LocalWrite';
-import {getActiveStorage} from './SagaContext';
+import {runLocalWrite} from './LocalWrite';
+import {closeScreen, getActiveStorage} from './SagaContext';
 
 async function readSessionDetail(executor: SqlExecutor, sessionId: string): Promise<SessionDetail | null> {
   const session = await getSession(executor, sessionId);

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
 
-export const useCommunityStyles = createThemedStyles(palette => ({
+export const useStyles = createThemedStyles(palette => ({
   searchInput: {
     minHeight: Sizes.controlHeight,
     paddingHorizontal: Sizes.touchTarget,

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, TextInput, useWindowDimensions, View} from 'react-native';
 
 import {usePalette} from '../../Theme';
-import {useCommunityStyles} from './CommunityScreenStyle';
+import {useStyles} from './CommunityScreenStyle';
 import {POST_CATEGORIES, TEXT_LIMITS} from '../../../core/contracts/community';
 import type {FeedFilter} from '../../Stores/Feed/InitialState';
 import {ChoiceChips} from '../../Components/ChoiceChips';
@@ -19,7 +19,7 @@ interface FeedFilterBarProps {
 
 export function FeedFilterBar({filter, onChange}: FeedFilterBarProps) {
   const {t} = useTranslation();
-  const styles = useCommunityStyles();
+  const styles = useStyles();
   const palette = usePalette();
   const windowWidth = useWindowDimensions().width;
   const categoryOptions = POST_CATEGORIES.map(value => ({value, label: t(`community.categories.${value}`)}));

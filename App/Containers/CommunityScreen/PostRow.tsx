@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {CommonStyles, Sizes} from '../../Theme';
-import {useCommunityStyles} from './CommunityScreenStyle';
+import {useStyles} from './CommunityScreenStyle';
 import type {Post} from '../../../core/contracts/community';
 import {collapseWhitespace, sanitiseText} from '../../../core/contracts/text';
 import {AppText} from '../../Components/AppText';
@@ -15,7 +15,7 @@ import {Tag} from '../../Components/Tag';
 const EXCERPT_LENGTH = 240;
 
 function Counter({icon, count, label}: {icon: IconName; count: number; label: string}) {
-  const styles = useCommunityStyles();
+  const styles = useStyles();
   return (
     <View role="img" aria-label={label} style={styles.counter}>
       <Icon name={icon} size={Sizes.smallIcon} colour="secondaryText" />
@@ -34,7 +34,7 @@ interface PostRowProps {
 
 export const PostRow = memo(function PostRow({post, isOwn, onPress}: PostRowProps) {
   const {t} = useTranslation();
-  const styles = useCommunityStyles();
+  const styles = useStyles();
   const {like, empathise, helpful} = post.reactionCounts;
   const reactionCount = like + empathise + helpful;
   return (

@@ -1,6 +1,6 @@
 import {createThemedStyles, Sizes, Spacing} from '../../Theme';
 
-export const useComposeStyles = createThemedStyles(() => ({
+export const useStyles = createThemedStyles(() => ({
   categoryField: {gap: Spacing.xs},
   bodyInput: {minHeight: 4 * Sizes.controlHeight},
 }));

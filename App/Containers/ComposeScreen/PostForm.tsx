@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useComposeStyles} from './ComposeScreenStyle';
+import {useStyles} from './ComposeScreenStyle';
 import {POST_CATEGORIES, TEXT_LIMITS, type TextLimits} from '../../../core/contracts/community';
 import {isTooShort, type Draft} from '../../Models/Draft';
 import {AppText} from '../../Components/AppText';
@@ -18,7 +18,7 @@ interface PostFormProps {
 
 export function PostForm({draft, hasSubmitted, isSending, onChange}: PostFormProps) {
   const {t} = useTranslation();
-  const styles = useComposeStyles();
+  const styles = useStyles();
   const getFieldProps = (field: 'title' | 'body', limits: TextLimits) => ({
     label: t(`compose.${field}`),
     value: draft[field],

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles} from '../../Theme';
-import {useModerationStyles} from './ModerationScreenStyle';
+import {useStyles} from './ModerationScreenStyle';
 import {
   REPORT_REASONS,
   type ContentReport,
@@ -20,7 +20,7 @@ const POST_EXCERPT_LINE_COUNT = 6;
 
 function ReportSummary({reports}: {reports: ContentReport[]}) {
   const {t} = useTranslation();
-  const styles = useModerationStyles();
+  const styles = useStyles();
   const reasonCounts = REPORT_REASONS.flatMap(reason => {
     const reportCount = reports.filter(report => report.reason === reason).length;
     return reportCount > 0
@@ -60,7 +60,7 @@ export function ModerationCard({
   onOpenPost,
 }: ModerationCardProps) {
   const {t} = useTranslation();
-  const styles = useModerationStyles();
+  const styles = useStyles();
   const target = comment ?? post;
   const isAwaitingDecision = reports.some(report => report.state === 'open');
   return (

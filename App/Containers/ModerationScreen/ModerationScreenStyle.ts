@@ -1,6 +1,6 @@
 import {createThemedStyles, Spacing} from '../../Theme';
 
-export const useModerationStyles = createThemedStyles(palette => ({
+export const useStyles = createThemedStyles(palette => ({
   item: {paddingTop: Spacing.md},
   openLink: {marginLeft: 'auto'},
   reports: {gap: Spacing.xs, paddingTop: Spacing.sm, borderTopWidth: 1, borderTopColor: palette.separator},

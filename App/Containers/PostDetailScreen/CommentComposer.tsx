@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import {usePalette} from '../../Theme';
-import {usePostDetailStyles} from './PostDetailScreenStyle';
+import {useStyles} from './PostDetailScreenStyle';
 import {TEXT_LIMITS} from '../../../core/contracts/community';
 import {countCharacters} from '../../../core/contracts/text';
 import {buildCommentBody, EMPTY_DRAFT, getCommentDraftKey} from '../../Models/Draft';
@@ -18,7 +18,7 @@ import {IconButton} from '../../Components/IconButton';
 export function CommentComposer({postId}: {postId: string}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const styles = usePostDetailStyles();
+  const styles = useStyles();
   const palette = usePalette();
   const draftKey = getCommentDraftKey(postId);
   const draft = useAppSelector(state => selectDraft(state, draftKey)) ?? EMPTY_DRAFT;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles} from '../../Theme';
-import {usePostDetailStyles} from './PostDetailScreenStyle';
+import {useStyles} from './PostDetailScreenStyle';
 import {getPseudonym} from '../../Helpers/Pseudonym';
 import type {PostComment} from '../../../core/contracts/community';
 import {AppText} from '../../Components/AppText';
@@ -18,7 +18,7 @@ interface CommentRowProps {
 
 export const CommentRow = memo(function CommentRow({comment, isOwn, getMenuItems}: CommentRowProps) {
   const {t} = useTranslation();
-  const styles = usePostDetailStyles();
+  const styles = useStyles();
   const menuItems = getMenuItems(comment);
   const isHidden = comment.status === 'hidden';
   return (

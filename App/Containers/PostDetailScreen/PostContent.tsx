@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {CommonStyles, Sizes} from '../../Theme';
-import {usePostDetailStyles} from './PostDetailScreenStyle';
+import {useStyles} from './PostDetailScreenStyle';
 import {REACTION_TYPES, type Post, type ReactionType} from '../../../core/contracts/community';
 import {AppText} from '../../Components/AppText';
 import {AuthorLine} from '../../Components/AuthorLine';
@@ -23,7 +23,7 @@ interface PostContentProps {
 
 function ReactionButton({post, type, onReact}: Pick<PostContentProps, 'post' | 'onReact'> & {type: ReactionType}) {
   const {t} = useTranslation();
-  const styles = usePostDetailStyles();
+  const styles = useStyles();
   const isActive = post.ownReactions.includes(type);
   const colour = isActive ? 'link' : 'text';
   const reaction = t(`community.reactions.${type}`);
@@ -55,7 +55,7 @@ function ReactionButton({post, type, onReact}: Pick<PostContentProps, 'post' | '
 
 export function PostContent({post, isOwn, onReact, onReport}: PostContentProps) {
   const {t} = useTranslation();
-  const styles = usePostDetailStyles();
+  const styles = useStyles();
   return (
     <View style={styles.post}>
       {post.status === 'hidden' && (

@@ -2,7 +2,7 @@ import {PixelRatio, StyleSheet} from 'react-native';
 
 import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
 
-export const usePostDetailStyles = createThemedStyles(palette => ({
+export const useStyles = createThemedStyles(palette => ({
   post: {gap: Spacing.sm},
   postBody: {marginVertical: Spacing.sm},
   postFooter: {...CommonStyles.row, justifyContent: 'space-between', minHeight: Sizes.touchTarget},

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {formatDuration, formatLevelWithUnit} from '../../Helpers/Formatting';
+import {formatDateRange, formatDuration, formatLevelWithUnit} from '../../Helpers/Formatting';
 import type {ReportAnalysis} from '../../../core/report/analyseReport';
 import {describeCalibrations} from '../../../core/report/document/methodSection';
 import {REPORT_DETAIL_NAMES, type ReportDetails} from '../../../core/report/reportDetails';
 import type {DateRange} from '../../Models/Report';
-import {documentText, formatDateRange} from '../../Services/Report/DocumentText';
+import {documentText} from '../../Services/Report/DocumentText';
 import {AppText} from '../../Components/AppText';
 import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';

@@ -4,11 +4,10 @@ import {FlatList, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {savedReportsStyles} from './SavedReportsScreenStyle';
-import {formatDateTime} from '../../Helpers/Formatting';
+import {styles} from './SavedReportsScreenStyle';
+import {formatDateRange, formatDateTime} from '../../Helpers/Formatting';
 import type {Report} from '../../Models/Report';
 import type {StackScreenProps} from '../../Navigators/Routes';
-import {formatDateRange} from '../../Services/Report/DocumentText';
 import {deleteSavedReport, loadSavedReports, shareSavedReport} from '../../Stores/Reports/Actions';
 import {selectSavedReports} from '../../Stores/Reports/Selectors';
 import {ConfirmationModal} from '../../Components/ConfirmationModal';
@@ -37,7 +36,7 @@ export function SavedReportsScreen({navigation}: StackScreenProps<'SavedReports'
           createdAt: formatDateTime(report.createdAt),
         })}
         trailing={
-          <View style={savedReportsStyles.actions}>
+          <View style={styles.actions}>
             <IconButton
               icon="share-variant"
               label={t('report.saved.share', {period})}
@@ -75,7 +74,7 @@ export function SavedReportsScreen({navigation}: StackScreenProps<'SavedReports'
         <FlatList
           data={reports}
           renderItem={renderReport}
-          contentContainerStyle={savedReportsStyles.list}
+          contentContainerStyle={styles.list}
           ListEmptyComponent={
             <StatusView
               icon="file-document-outline"

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles} from '../../Theme';
-import {settingsStyles} from './SettingsScreenStyle';
+import {styles} from './SettingsScreenStyle';
 import {formatOffset} from '../../Helpers/Formatting';
 import {MAX_OFFSET_DB, MIN_OFFSET_DB, OFFSET_STEP_DB} from '../../../core/contracts/sessionLimits';
 import type {CalibrationSetting} from '../../Models/DeviceCalibration';
@@ -36,7 +36,7 @@ export function OffsetCard({calibration, onChange}: OffsetCardProps) {
           isDisabled={offsetDb <= MIN_OFFSET_DB}
           onPress={() => changeOffset(offsetDb - OFFSET_STEP_DB)}
         />
-        <AppText testID="calibration-offset" variant="figure" aria-live="polite" style={settingsStyles.offset}>
+        <AppText testID="calibration-offset" variant="figure" aria-live="polite" style={styles.offset}>
           {formatOffset(draggedOffsetDb ?? offsetDb)}
         </AppText>
         <IconButton

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
 
-export const settingsStyles = StyleSheet.create({
+export const styles = StyleSheet.create({
   offset: {flex: 1, textAlign: 'center'},
 });

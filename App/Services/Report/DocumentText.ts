@@ -1,9 +1,8 @@
 import type {DocumentText} from '../../../core/report/document/documentContext';
 import {SECONDS_PER_DAY} from '../../../core/report/localTime';
-import {formatDate, formatDuration, formatInstant, formatLevel, formatOffset} from '../../Helpers/Formatting';
+import {formatDuration, formatInstant, formatLevel, formatOffset} from '../../Helpers/Formatting';
 import {describeLimitPeriod, describeLimitStatus} from '../../Helpers/LimitText';
 import {i18n} from '../../Localization';
-import type {DateRange} from '../../Models/Report';
 
 export const documentText: DocumentText = {
   // core/ cannot import the type of the translation keys.
@@ -16,8 +15,3 @@ export const documentText: DocumentText = {
   describeLimitPeriod,
   describeLimitStatus,
 };
-
-export function formatDateRange({fromDate, toDate}: DateRange): string {
-  const [from, to] = [fromDate, toDate].map(date => formatDate(Date.parse(date), 0));
-  return from === to ? from : i18n.t('report.dateRange', {from, to});
-}

@@ -1,5 +1,5 @@
 import type {DiaryEntry} from '../../Models/DiaryEntry';
-import {createLocalList, type LocalList} from '../LocalList';
+import {createLocalList, type LocalList} from '../../Models/LocalList';
 
 interface DiaryState extends LocalList<DiaryEntry> {
   isWriting: boolean;

@@ -1,6 +1,6 @@
 import {createReducer, isAnyOf} from '@reduxjs/toolkit';
 
-import {extendList, markListFailed, markListLoading} from '../LocalList';
+import {extendList, markListFailed, markListLoading} from '../../Models/LocalList';
 import {
   finishDiaryWrite,
   loadDiary,

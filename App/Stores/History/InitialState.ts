@@ -1,6 +1,6 @@
 import type {Session} from '../../Models/Session';
 import type {SessionFilter} from '../../Services/Storage/SessionQueries';
-import {createLocalList, type LocalList} from '../LocalList';
+import {createLocalList, type LocalList} from '../../Models/LocalList';
 
 export interface HistorySelection {
   sessionIds: string[];

@@ -1,6 +1,6 @@
 import {createReducer, original} from '@reduxjs/toolkit';
 
-import {extendList, markListFailed, markListLoading} from '../LocalList';
+import {extendList, markListFailed, markListLoading} from '../../Models/LocalList';
 import {
   endSelection,
   loadHistory,

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import type {DatabaseDriver, DatabaseLocation} from '../../../App/Services/DatabaseDriver';
+import {getDatabasePath, type DatabaseDriver} from '../../../App/Services/DatabaseDriver';
 import {applyDatabaseKey, executeSql} from '../../../dev/standIns/sqlite';
 import type {FaultInjector} from './FaultInjector';
 
@@ -13,16 +13,14 @@ const loadSqlite = () =>
   Reflect.get(globalThis, 'loadSqlite')?.() ??
   (sqlitePromise ??= import('@evolu/sqlite-wasm').then(module => module.default()));
 
-const getPath = ({directory, name}: DatabaseLocation) => `${directory}/${name}`;
-
 /** Encrypted SQLite in WebAssembly memory. `fileNamesByPath` keeps the databases of one device apart from another's. */
 export function createTestDatabaseDriver(fileNamesByPath: Map<string, string>, faults: FaultInjector): DatabaseDriver {
   return {
     async openDatabase(location, keyHex) {
       const sqlite = await loadSqlite();
       return faults.runRead(() => {
-        const fileName = fileNamesByPath.get(getPath(location)) ?? `/${randomUUID()}.db`;
-        fileNamesByPath.set(getPath(location), fileName);
+        const fileName = fileNamesByPath.get(getDatabasePath(location)) ?? `/${randomUUID()}.db`;
+        fileNamesByPath.set(getDatabasePath(location), fileName);
         const database = new sqlite.oo1.DB(fileName, 'c');
         // Closing rolls back an open transaction, as the journal does after a crash.
         faults.onKill(() => database.close());
@@ -37,14 +35,14 @@ export function createTestDatabaseDriver(fileNamesByPath: Map<string, string>, f
       });
     },
 
-    hasDatabase: location => faults.runRead(() => fileNamesByPath.has(getPath(location))),
+    hasDatabase: location => faults.runRead(() => fileNamesByPath.has(getDatabasePath(location))),
 
     async deleteDatabase(location) {
       const sqlite = await loadSqlite();
       await faults.runWrite(() => {
-        const fileName = fileNamesByPath.get(getPath(location));
+        const fileName = fileNamesByPath.get(getDatabasePath(location));
         if (fileName) sqlite.capi.sqlite3_js_posix_create_file(fileName, new Uint8Array(0));
-        fileNamesByPath.delete(getPath(location));
+        fileNamesByPath.delete(getDatabasePath(location));
       });
     },
   };
