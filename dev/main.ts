@@ -46,7 +46,7 @@ async function startDevelopmentServers() {
   const environment = readEnvironment();
   const {PORT, PREVIEW_PORT} = parseEnvironment(portsSchema, environment);
   const database = await prepareDatabase();
-  const api = database && (await startApiServer({database, port: PORT, environment, seed: seedDatabase}));
+  const api = database && (await startApiServer({database, port: PORT, environment, seedData: seedDatabase}));
   checkChromium();
   const printer = createPdfPrinter();
   const {createServer} = await import('vite');

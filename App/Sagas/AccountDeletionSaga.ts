@@ -24,7 +24,7 @@ function* wipeAccountScope(accountScope: string) {
   if (unseenNight?.accountScope === accountScope) yield* put(updateSettings({unseenNight: null}));
   try {
     yield* call(scopeManager.wipeScope, accountScope);
-    // The tokens go after the data: if the journal could not be written, their rejection repeats the wipe.
+    // The tokens are removed after the data: if the journal could not be written, their rejection repeats the wipe.
     yield* call(backend.removeDeletedAccountTokens, accountScope);
     yield* call(writeDeletionState, keyValueStorage, accountScope, null);
     return true;
@@ -42,7 +42,7 @@ export function* resumeConfirmedDeletions() {
   return deletedScopes;
 }
 
-/** Call only once the server has said that the account is deleted. Idempotent. */
+/** Call only after the server has confirmed the deletion. Idempotent. */
 export function* completeDeletion(accountScope: string) {
   yield* call(writeDeletionState, (yield* getDependencies()).keyValueStorage, accountScope, 'confirmed' as const);
   const isActiveScope = accountScope === (yield* select(selectAccountScope));

@@ -84,7 +84,7 @@ function* exportData(sharedArchive: SharedArchive, {payload: options}: ReturnTyp
   }
 }
 
-function* offerOptions() {
+function* promptForExportOptions() {
   try {
     const audioByteLength = yield* call(estimateAudioByteLength, yield* getActiveStorage());
     if (audioByteLength > 0) yield* put(showDataExportOptions({audioByteLength}));
@@ -96,7 +96,7 @@ function* offerOptions() {
 
 export function* watchDataExportRequests() {
   const sharedArchive: SharedArchive = {directory: null};
-  yield* takeLeading(openDataExport, offerOptions);
+  yield* takeLeading(openDataExport, promptForExportOptions);
   for (;;) {
     const action = yield* take(startDataExport);
     yield* race([call(exportData, sharedArchive, action), take(closeDataExport)]);

@@ -7,7 +7,7 @@ import type {AudioMode, NightPlan} from '../Models/Measurement';
 import {MicrophoneBusyError} from '../Services/AudioCaptureService';
 import {validateNightEnd} from '../Services/Measurement/SessionSchedule';
 import {
-  abandonSave,
+  discardUnsavedSessions,
   retrySave,
   setLocationStatus,
   setMeasurementStatus,
@@ -41,7 +41,7 @@ function* locateRun(run: MeasurementRun) {
   yield* put(setLocationStatus(run.position ? 'found' : 'unavailable'));
 }
 
-/** Runs beside the capture, so that none of it delays Start or Stop. */
+/** Runs concurrently with the capture, so that none of it delays Start or Stop. */
 function* watchRunInputs(run: MeasurementRun) {
   yield* all([
     takeEvery(setNote, ({payload: note}) => void (run.note = note)),
@@ -89,7 +89,7 @@ function* saveRun(run: MeasurementRun) {
     yield* call(() => backgroundTask.stop());
     if (isSaved) return;
     yield* put(setMeasurementStatus('unsaved'));
-    if (abandonSave.match(yield* take([retrySave, abandonSave]))) return;
+    if (discardUnsavedSessions.match(yield* take([retrySave, discardUnsavedSessions]))) return;
   }
 }
 
@@ -127,7 +127,7 @@ function* handleStartRequest(request: ReturnType<typeof startMeasurement | typeo
 export function* finishActiveMeasurement(accountScope: string) {
   while ((yield* select(selectMeasurementScope)) === accountScope) {
     const isUnsaved = (yield* select(selectMeasurementStatus)) === 'unsaved';
-    yield* all([take(setMeasurementStatus), put(isUnsaved ? abandonSave() : stopMeasurement())]);
+    yield* all([take(setMeasurementStatus), put(isUnsaved ? discardUnsavedSessions() : stopMeasurement())]);
   }
 }
 

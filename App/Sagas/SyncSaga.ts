@@ -67,7 +67,7 @@ export function* watchSyncRequests() {
   const triggers = yield* actionChannel<Action>(isSyncTrigger, buffers.expanding());
   try {
     const storage = yield* getActiveStorage();
-    // The counts must not wait for a slow request, since sign-out warns by them.
+    // The counts must not wait for a slow request, since the sign-out warning depends on them.
     yield* takeLatest(isLocalChange, refreshSummary, storage);
     let trigger: Action | undefined;
     for (let retryCount = 0; ;) {

@@ -20,7 +20,7 @@ import type {PermissionService} from './PermissionService';
 import type {PushService} from './PushService';
 import type {ShareService} from './ShareService';
 
-/** Everything that touches the device. An entry point hands an implementation to createApp. */
+/** Every device capability. An entry point passes an implementation to createApp. */
 export interface Services {
   config: AppConfig;
   audioCapture: AudioCaptureService;

@@ -6,7 +6,7 @@ export const MapSizes = {shapeStroke: 2, gridSpacing: 64, legendDot: 12} as cons
 // Shading is translucent, so it uses brighter hues than the band colours, which are made for text.
 const LIGHT_MAP_THEME = {
   isDark: false,
-  ground: '#F3F4F1',
+  background: '#F3F4F1',
   shading: {quiet: '#35B35C61', moderate: '#FFD43B5C', loud: '#F9731670', very_loud: '#D40F358F'},
   streetShading: {quiet: '#35B35C3D', moderate: '#FFD43B3D', loud: '#F9731640', very_loud: '#D40F3552'},
   staleShading: '#7A848838',
@@ -16,7 +16,7 @@ const LIGHT_MAP_THEME = {
 
 const DARK_MAP_THEME: MapTheme = {
   isDark: true,
-  ground: '#161C1F',
+  background: '#161C1F',
   shading: {quiet: '#2ECC8038', moderate: '#FFC9333D', loud: '#FF7A297A', very_loud: '#FF3D6BB8'},
   streetShading: {quiet: '#2ECC8026', moderate: '#FFC93326', loud: '#FF7A2945', very_loud: '#FF3D6B66'},
   staleShading: '#78858A38',

@@ -104,8 +104,12 @@ export function clusterCells(cells: readonly MapCell[], viewport: Viewport): Clu
     const y = projectLatitude(lat);
     // Cells on both sides of a bucket edge would give overlapping markers. Adjacent buckets are among the latest.
     let isMerged = false;
-    for (let other = Math.max(0, groups.length - grid.columnCount - 1); other < groups.length && !isMerged; other++) {
-      const group = groups[other];
+    for (
+      let groupIndex = Math.max(0, groups.length - grid.columnCount - 1);
+      groupIndex < groups.length && !isMerged;
+      groupIndex++
+    ) {
+      const group = groups[groupIndex];
       if (y - group.y >= minDistance) continue;
       const lonOffset = wrapLongitude(lon - group.lon);
       if (Math.hypot(lonOffset / 360, y - group.y) >= minDistance) continue;

@@ -84,8 +84,8 @@ function stackRuns(runs: Run[], tileLevel: number): RunStack[] {
         ? getCellRunBounds(row, firstColumn, lastColumn)
         : getTileRunBounds(tileLevel, row, firstColumn, lastColumn);
     let stack: RunStack | undefined;
-    for (let other = 0; other < previousRowStacks.length && !stack; other++) {
-      const candidate = previousRowStacks[other];
+    for (let candidateIndex = 0; candidateIndex < previousRowStacks.length && !stack; candidateIndex++) {
+      const candidate = previousRowStacks[candidateIndex];
       if (candidate.band !== band) continue;
       const top = candidate.boxes[candidate.boxes.length - 1];
       const overlapDeg = Math.min(top.east, box.east) - Math.max(top.west, box.west);
@@ -113,7 +113,7 @@ export function traceOutline(boxes: BoundingBox[]): Coordinates[] {
   return eastSide.concat(westSide.reverse());
 }
 
-/** Covers the measured ground on the finest grid that needs at most MAX_SHADED_AREA_COUNT areas. */
+/** Covers the measured cells on the finest grid that needs at most MAX_SHADED_AREA_COUNT areas. */
 export function computeShadedAreas(mapCells: MapCells): ShadedArea[] {
   for (let {tileLevel} = mapCells; ; tileLevel++) {
     const stacks = stackRuns(mergeIntoRuns(groupIntoSquares(mapCells.cells, tileLevel)), tileLevel);

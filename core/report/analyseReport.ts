@@ -70,7 +70,7 @@ export async function analyseReport(request: AnalysisRequest) {
     nights: nightAggregator.finishNights(calendar.hourlyLevels, limitResults),
     backgroundDb: getPercentileLevel(backgroundHistogram, 90),
     diaryRows: [...diaryRows].sort((first, second) => first.startedAt - second.startedAt),
-    /** Most telling first. */
+    /** Highest priority first. */
     clipCandidates: await planClips(request, [
       ...eventSummary.worstEvents,
       ...diaryRows.filter(row => row.maxDb !== null),

@@ -47,7 +47,7 @@ function PreviewMarker({previewMap, marker, onPress}: {previewMap: PreviewMap; m
 /** MapLibre, loaded on first use, with Mapbox tiles when a token is set and the offline basemap otherwise. */
 export function PreviewMapView(props: MapViewProps) {
   const {viewport, shapes} = props;
-  const {isDark, ground} = useMapTheme();
+  const {isDark, background} = useMapTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const propsRef = useRef(props);
   const [previewMap, setPreviewMap] = useState<PreviewMap | null>(null);
@@ -87,7 +87,7 @@ export function PreviewMapView(props: MapViewProps) {
 
   return (
     <>
-      <div ref={containerRef} style={{flex: 1, zIndex: 0, background: ground}} />
+      <div ref={containerRef} style={{flex: 1, zIndex: 0, background}} />
       {previewMap &&
         props.markers.map(marker => (
           <PreviewMarker

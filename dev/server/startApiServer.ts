@@ -15,14 +15,14 @@ interface ApiServerOptions {
   /** 0 selects a free port. */
   port: number;
   environment: Environment;
-  seed(context: SeedContext): Promise<void>;
+  seedData(context: SeedContext): Promise<void>;
 }
 
 /** Starts the production server with test logins in place of Google and Apple. */
-export async function startApiServer({database, port, environment, seed}: ApiServerOptions) {
+export async function startApiServer({database, port, environment, seedData}: ApiServerOptions) {
   const config = parseServerConfig({...environment, LOG_LEVEL: environment.LOG_LEVEL || 'warn', ...DEV_SECRETS});
   const context = {database, config, identityProviders: testLoginProviders};
-  await seed(createSeedContext(context));
+  await seedData(createSeedContext(context));
   const app = await buildServer(context);
   registerTestLoginRoute(app);
   return {app, url: await app.listen({host: '127.0.0.1', port})};

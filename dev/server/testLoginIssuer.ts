@@ -19,7 +19,7 @@ const signIdentityToken = async ({provider, subject}: TestLogin) =>
     .sign((await keyPairPromise).privateKey);
 
 const createProvider = (provider: IdentityProvider): IdentityProviderClient => ({
-  async authenticate({identityToken}) {
+  async verifyCredential({identityToken}) {
     const {publicKey} = await keyPairPromise;
     const expectedClaims = {issuer: getIssuer(provider), audience: AUDIENCE};
     return {subject: (await verifyIdentityToken(identityToken, () => publicKey, expectedClaims)).sub};

@@ -67,7 +67,7 @@ export async function createAppleProvider(environment: Environment): Promise<Ide
   }
 
   return {
-    async authenticate({identityToken, nonce, authorizationCode}, log) {
+    async verifyCredential({identityToken, nonce, authorizationCode}, log) {
       const claims = await verifyIdentityToken(identityToken, getKey, {issuer: ISSUER, audience});
       if (!nonce || claims.nonce !== computeSha256(nonce).toString('hex')) {
         throw new ApiError('unauthorized', 'identityToken: the "nonce" claim must be the SHA-256 of nonce');

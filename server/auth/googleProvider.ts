@@ -16,7 +16,7 @@ export function createGoogleProvider(environment: Environment): IdentityProvider
   if (audience.length === 0) return undefined;
   const getKey = createRemoteKeyResolver(new URL(GOOGLE_JWKS_URL));
   return {
-    async authenticate({identityToken}) {
+    async verifyCredential({identityToken}) {
       const claims = await verifyIdentityToken(identityToken, getKey, {issuer: ISSUERS, audience});
       return {subject: claims.sub};
     },

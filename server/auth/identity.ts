@@ -20,7 +20,7 @@ export interface VerifiedIdentity {
 
 export interface IdentityProviderClient {
   /** Rejects with an ApiError when the credential is invalid or the provider is unreachable. */
-  authenticate(credential: IdentityCredential, log: FastifyBaseLogger): Promise<VerifiedIdentity>;
+  verifyCredential(credential: IdentityCredential, log: FastifyBaseLogger): Promise<VerifiedIdentity>;
   revokeGrant?(grant: string): Promise<void>;
 }
 

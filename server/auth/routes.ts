@@ -34,7 +34,7 @@ export function registerAuthRoutes(app: Server, {database, config, identityProvi
     provider: IdentityProvider,
     {body, log}: {body: IdentityCredential; log: FastifyBaseLogger},
   ): Promise<AuthResponse> {
-    const identity = await identityProviders[provider]?.authenticate(body, log);
+    const identity = await identityProviders[provider]?.verifyCredential(body, log);
     if (!identity) throw new ApiError('unauthorized', `The identity provider "${provider}" is not configured`);
     return database.transaction().execute(async transaction => {
       const account = await upsertAccount(transaction, config, provider, identity);

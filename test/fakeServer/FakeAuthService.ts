@@ -55,7 +55,7 @@ export class FakeAuthService {
     this.findFamily(refreshToken)?.refreshTokens.splice(0);
   }
 
-  authenticate(authorization = ''): TokenFamily {
+  verifyAccessToken(authorization = ''): TokenFamily {
     const family = this.familiesByAccessToken.get(authorization.replace('Bearer ', ''));
     if (family && !this.deletedAccounts.has(family.account)) return family;
     throw new ApiError('unauthorized', 'headers.authorization: is not a valid access token');

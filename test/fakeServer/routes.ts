@@ -50,7 +50,7 @@ export function createRoutes(
   {getTime, pageSize, audioQuotaBytes}: RouteOptions,
 ): Record<string, (request: RouteRequest) => unknown> {
   const forum = new FakeForum(getTime);
-  const getFamily = ({headers}: RouteRequest) => auth.authenticate(headers.authorization);
+  const getFamily = ({headers}: RouteRequest) => auth.verifyAccessToken(headers.authorization);
   const getAccount = (request: RouteRequest) => getFamily(request).account;
   const getMemberHash = (request: RouteRequest) => getAccount(request).profile.hashedUserId;
   const getViewerHash = (request: RouteRequest) => (request.headers.authorization ? getMemberHash(request) : 'guest');

@@ -60,7 +60,7 @@ function createProcessServices(deviceState: ReturnType<typeof createDeviceState>
     faults,
     /** Kills this process and returns the services of the next launch, on the same stored data. */
     restartProcess(nextOverrides: Partial<Services> = overrides) {
-      faults.kill();
+      faults.killProcess();
       return createProcessServices(deviceState, nextOverrides);
     },
   };

@@ -15,7 +15,7 @@ export interface TestAppOptions {
 const runningServices = new Set<TestServices>();
 
 afterEach(() => {
-  runningServices.forEach(services => services.faults.kill());
+  runningServices.forEach(services => services.faults.killProcess());
   runningServices.clear();
 });
 

@@ -32,7 +32,7 @@ export function DeletionDialog() {
 
   const keyword = t('account.deletion.keyword');
   const isConfirmed = typedText.trim() === keyword;
-  const hasWrongCase = !isConfirmed && typedText.trim().toUpperCase() === keyword;
+  const hasCaseMismatch = !isConfirmed && typedText.trim().toUpperCase() === keyword;
   return (
     <ConfirmationModal
       title={t('account.deletion.finalQuestion')}
@@ -46,7 +46,7 @@ export function DeletionDialog() {
       <TextField
         label={t('account.deletion.fieldLabel')}
         value={typedText}
-        errorMessage={hasWrongCase ? t('account.deletion.capitalsHint') : null}
+        errorMessage={hasCaseMismatch ? t('account.deletion.capitalsHint') : null}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -11,7 +11,7 @@ import {AuthorLine} from '../../Components/AuthorLine';
 import {Icon, type IconName} from '../../Components/Icon';
 import {Tag} from '../../Components/Tag';
 
-/** More than two lines hold, and little enough for a screen reader. */
+/** Exceeds two lines of text, but keeps the screen reader's announcement short. */
 const EXCERPT_LENGTH = 240;
 
 function Counter({icon, count, label}: {icon: IconName; count: number; label: string}) {

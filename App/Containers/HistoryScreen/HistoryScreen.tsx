@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {useBackButton} from '../../Helpers/UseBackButton';
+import {useBackButton} from '../../Helpers/useBackButton';
 import {useAppSelector} from '../../Stores/Hooks';
 import {useStyles} from './HistoryScreenStyle';
 import type {TabScreenProps} from '../../Navigators/Routes';

@@ -14,7 +14,7 @@ import {selectAreCellsStale, selectPickingAreaName, selectSelectedCellId} from '
 import {PlainMap} from './PlainMap';
 
 const CLUSTER_ZOOM_INCREMENT = 2;
-/** Below this zoom a cell is too small to aim at. */
+/** Below this zoom a cell is too small to tap. */
 const MIN_SELECTION_ZOOM = 12.5;
 const NO_CONTENT = {markers: [], shapes: []};
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import {useBackButton} from '../../Helpers/UseBackButton';
+import {useBackButton} from '../../Helpers/useBackButton';
 import {useMapTheme} from '../../Theme/MapTheme';
 import {useStyles} from './MapScreenStyle';
 

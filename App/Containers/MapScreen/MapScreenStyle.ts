@@ -3,11 +3,11 @@ import {StyleSheet} from 'react-native';
 import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../../Theme';
 import {MapSizes} from '../../Theme/MapTheme';
 
-const COVER = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0} as const;
+const ABSOLUTE_FILL = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0} as const;
 
 export const useStyles = createThemedStyles(palette => ({
   map: {flex: 1, overflow: 'hidden'},
-  overlay: {...COVER, pointerEvents: 'box-none'},
+  overlay: {...ABSOLUTE_FILL, pointerEvents: 'box-none'},
   filters: {flexDirection: 'row', padding: Spacing.sm, paddingRight: Spacing.xs},
   notice: {margin: Spacing.sm},
   middle: {flex: 1, flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none'},
@@ -53,10 +53,10 @@ export const useStyles = createThemedStyles(palette => ({
   legendSwatch: {...CommonStyles.centred, height: Spacing.sm, marginBottom: Spacing.xs, borderRadius: Spacing.xs},
   legendDot: {width: MapSizes.legendDot, height: MapSizes.legendDot, borderRadius: MapSizes.legendDot / 2},
 
-  pickerTarget: {...COVER, ...CommonStyles.centred, pointerEvents: 'none'},
+  pickerTarget: {...ABSOLUTE_FILL, ...CommonStyles.centred, pointerEvents: 'none'},
   pickerCircle: {position: 'absolute', borderWidth: MapSizes.shapeStroke, borderColor: palette.link},
 
-  plainMap: COVER,
-  plainDrawing: {...COVER, pointerEvents: 'none'},
+  plainMap: ABSOLUTE_FILL,
+  plainDrawing: {...ABSOLUTE_FILL, pointerEvents: 'none'},
   plainMarker: {position: 'absolute', margin: -Sizes.touchTarget / 2},
 }));

@@ -54,7 +54,7 @@ export function PlainMap(props: Omit<MapViewProps, 'onLoad'>) {
   );
 
   return (
-    <View testID="plain-map" style={[styles.plainMap, {backgroundColor: theme.ground}]} {...panHandlers}>
+    <View testID="plain-map" style={[styles.plainMap, {backgroundColor: theme.background}]} {...panHandlers}>
       <Animated.View style={[CommonStyles.fill, {transform: dragOffset.getTranslateTransform()}]}>
         <View
           role="img"

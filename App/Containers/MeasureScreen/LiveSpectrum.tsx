@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {SPECTRUM_BAR_HEIGHT, useMeasureStyles} from './MeasureScreenStyle';
+import {SPECTRUM_BAR_HEIGHT, useStyles} from './MeasureScreenStyle';
 import {MIN_LEVEL_DB} from '../../../core/acoustics/bands';
 import {OCTAVE_BAND_CENTRES_HZ} from '../../../core/acoustics/spectrum';
 import {createLevelAxis} from '../../../core/report/chartGeometry';
@@ -18,7 +18,7 @@ import {InfoCard} from '../../Components/InfoCard';
 export function LiveSpectrum() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const styles = useMeasureStyles();
+  const styles = useStyles();
   const spectrumDb = useAppSelector(selectSpectrumDb);
 
   useFocusEffect(

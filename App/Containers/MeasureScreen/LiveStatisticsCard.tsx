@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {useMeasureStyles} from './MeasureScreenStyle';
+import {useStyles} from './MeasureScreenStyle';
 import {formatElapsedTime, formatLevel} from '../../Helpers/Formatting';
 import {selectReading} from '../../Stores/Measurement/Selectors';
 import {AppText} from '../../Components/AppText';
@@ -13,7 +13,7 @@ const STATISTIC_NAMES = ['minDb', 'avgLeqDb', 'maxDb', 'elapsedSec'] as const;
 /** Subscribes to one value, so that it renders only when that value changes. */
 function LiveStatistic({name}: {name: (typeof STATISTIC_NAMES)[number]}) {
   const {t} = useTranslation();
-  const styles = useMeasureStyles();
+  const styles = useStyles();
   const value = useAppSelector(state => selectReading(state)?.[name] ?? null);
   const levelText = value === null ? t('measure.noLevel') : formatLevel(value);
   return (
@@ -29,7 +29,7 @@ function LiveStatistic({name}: {name: (typeof STATISTIC_NAMES)[number]}) {
 }
 
 export function LiveStatisticsCard() {
-  const styles = useMeasureStyles();
+  const styles = useStyles();
   return (
     <InfoCard>
       <View style={styles.statistics}>

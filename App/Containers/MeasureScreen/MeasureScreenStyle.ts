@@ -4,7 +4,7 @@ import {createThemedStyles, Spacing} from '../../Theme';
 export const LIVE_GRAPH_HEIGHT_RATIO = 0.19;
 export const SPECTRUM_BAR_HEIGHT = 96;
 
-export const useMeasureStyles = createThemedStyles(palette => ({
+export const useStyles = createThemedStyles(palette => ({
   statistics: {flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs},
   statistic: {flexGrow: 1, alignItems: 'center'},
   statisticValue: {fontVariant: ['tabular-nums']},

@@ -15,13 +15,13 @@ export function StartStopButton() {
   const status = useAppSelector(selectMeasurementStatus);
   const hasElapsedTime = useAppSelector(state => Boolean(selectReading(state)?.elapsedSec));
   // Start and Stop share one position, so the second tap of a double tap would undo the first.
-  const [wasJustPressed, setWasJustPressed] = useState(false);
+  const [isDebouncing, setDebouncing] = useState(false);
 
   useEffect(() => {
-    if (!wasJustPressed) return;
-    const timer = setTimeout(() => setWasJustPressed(false), DOUBLE_TAP_INTERVAL_MS);
+    if (!isDebouncing) return;
+    const timer = setTimeout(() => setDebouncing(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [wasJustPressed]);
+  }, [isDebouncing]);
 
   if (status === 'unsaved')
     return <PrimaryButton label={t('measure.saveAgain')} onPress={() => dispatch(retrySave())} />;
@@ -30,9 +30,9 @@ export function StartStopButton() {
     <PrimaryButton
       label={t(isStart ? 'measure.start' : 'measure.stop')}
       icon={isStart ? 'play' : 'stop'}
-      isBusy={status === 'starting' || status === 'saving' || (wasJustPressed && !hasElapsedTime)}
+      isBusy={status === 'starting' || status === 'saving' || (isDebouncing && !hasElapsedTime)}
       onPress={() => {
-        setWasJustPressed(true);
+        setDebouncing(true);
         dispatch(isStart ? startMeasurement() : stopMeasurement());
       }}
     />

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {useWizardSteps} from '../../Helpers/UseWizardSteps';
+import {useWizardSteps} from '../../Helpers/useWizardSteps';
 import {completeOnboarding} from '../../Stores/Permissions/Actions';
 import {ListRow} from '../../Components/ListRow';
 import {PrimaryButton} from '../../Components/PrimaryButton';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {useWizardSteps} from '../../Helpers/UseWizardSteps';
+import {useWizardSteps} from '../../Helpers/useWizardSteps';
 import {useAppSelector} from '../../Stores/Hooks';
 import {formatDuration, formatTime} from '../../Helpers/Formatting';
 import type {AudioMode} from '../../Models/Measurement';

@@ -13,13 +13,13 @@ import {PopupMenu, type PopupMenuItem} from '../../Components/PopupMenu';
 interface CommentRowProps {
   comment: PostComment;
   isOwn: boolean;
-  getMenuItems(comment: PostComment): PopupMenuItem[];
+  listContentActions(comment: PostComment): PopupMenuItem[];
 }
 
-export const CommentRow = memo(function CommentRow({comment, isOwn, getMenuItems}: CommentRowProps) {
+export const CommentRow = memo(function CommentRow({comment, isOwn, listContentActions}: CommentRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const menuItems = getMenuItems(comment);
+  const menuItems = listContentActions(comment);
   const isHidden = comment.status === 'hidden';
   return (
     <View testID="comment-row" style={styles.comment}>

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {useContentMenu} from './ContentMenu';
-import {useSentCommentScroll} from './SentCommentScroll';
+import {useContentMenu} from './useContentMenu';
+import {useSentCommentScroll} from './useSentCommentScroll';
 import {EMPTY_PAGED_LIST} from '../../Models/PagedList';
 import type {StackScreenProps} from '../../Navigators/Routes';
 import {openPost, requestCommentPage, requestContentDialog, requestReaction} from '../../Stores/PostDetail/Actions';
@@ -32,7 +32,7 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const getMenuItems = useContentMenu();
+  const listContentActions = useContentMenu();
   const accountScope = useAppSelector(selectAccountScope);
   const isOnline = useAppSelector(selectIsOnline);
   const isOpen = useAppSelector(selectOpenPostId) === postId;
@@ -56,7 +56,7 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
       onSelect: () => navigation.navigate('Compose', {postId}),
     });
   }
-  if (post) menuItems.push(...getMenuItems(post));
+  if (post) menuItems.push(...listContentActions(post));
 
   return (
     <ScreenLayout
@@ -95,7 +95,11 @@ export function PostDetailScreen({navigation, route}: StackScreenProps<'PostDeta
             </AppText>
           }
           renderItem={({item: comment}) => (
-            <CommentRow comment={comment} isOwn={comment.authorHash === accountScope} getMenuItems={getMenuItems} />
+            <CommentRow
+              comment={comment}
+              isOwn={comment.authorHash === accountScope}
+              listContentActions={listContentActions}
+            />
           )}
           onLoad={mode => dispatch(requestCommentPage(mode))}
         />

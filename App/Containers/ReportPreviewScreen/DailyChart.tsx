@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 
 import {CommonStyles, Typography, usePalette} from '../../Theme';
-import {DAILY_CHART_HEIGHT, MIN_DAY_COLUMN_WIDTH, usePreviewStyles} from './ReportPreviewScreenStyle';
+import {DAILY_CHART_HEIGHT, MIN_DAY_COLUMN_WIDTH, useStyles} from './ReportPreviewScreenStyle';
 import {formatLevel} from '../../Helpers/Formatting';
 import type {DailyLevel} from '../../../core/report/calendarLevels';
 import {renderDailyChart, splitIntoCharts} from '../../../core/report/dailyChart';
@@ -16,7 +16,7 @@ import {SectionLabel} from '../../Components/SectionLabel';
 export function DailyChart({dailyLevels}: {dailyLevels: DailyLevel[]}) {
   const {t} = useTranslation();
   const palette = usePalette();
-  const styles = usePreviewStyles();
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [chartIndex, setChartIndex] = useState(0);
   const {formatDay} = documentText;

@@ -5,7 +5,7 @@ import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import {CommonStyles} from '../../Theme';
-import {usePreviewStyles} from './ReportPreviewScreenStyle';
+import {useStyles} from './ReportPreviewScreenStyle';
 import type {StackScreenProps} from '../../Navigators/Routes';
 import {closePreview, exportReport, openPreview} from '../../Stores/Reports/Actions';
 import {
@@ -27,7 +27,7 @@ import {ReportOverview} from './ReportOverview';
 export function ReportPreviewScreen({navigation}: StackScreenProps<'ReportPreview'>) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const styles = usePreviewStyles();
+  const styles = useStyles();
   const preview = useAppSelector(selectPreview);
   const range = useAppSelector(selectReportRange);
   const details = useAppSelector(selectReportDetails);

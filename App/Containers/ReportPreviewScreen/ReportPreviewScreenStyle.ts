@@ -6,7 +6,7 @@ export const DAILY_CHART_HEIGHT = 190;
 export const MIN_DAY_COLUMN_WIDTH = 34;
 export const MAX_CELL_FONT_SCALE = 1.4;
 
-export const usePreviewStyles = createThemedStyles(palette => ({
+export const useStyles = createThemedStyles(palette => ({
   tableRow: {
     paddingVertical: Spacing.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles, usePalette} from '../../Theme';
-import {MAX_CELL_FONT_SCALE, usePreviewStyles} from './ReportPreviewScreenStyle';
+import {MAX_CELL_FONT_SCALE, useStyles} from './ReportPreviewScreenStyle';
 import {formatDateTime, formatDuration, formatLevel, formatOffset} from '../../Helpers/Formatting';
 import {joinDetails} from '../../Helpers/SessionFormatting';
 import type {ReportSession} from '../../../core/report/reportTypes';
@@ -18,7 +18,7 @@ const PAGE_ROW_COUNT = 50;
 function SessionTableRow({session}: {session: ReportSession}) {
   const {t} = useTranslation();
   const palette = usePalette();
-  const styles = usePreviewStyles();
+  const styles = useStyles();
   const start = formatDateTime(session.startedAt, session.utcOffsetMinutes);
   const details = joinDetails([
     formatDuration(session.durationSec),
@@ -60,7 +60,7 @@ function SessionTableRow({session}: {session: ReportSession}) {
 
 export function SessionTable({sessions}: {sessions: readonly ReportSession[]}) {
   const {t} = useTranslation();
-  const styles = usePreviewStyles();
+  const styles = useStyles();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <View>

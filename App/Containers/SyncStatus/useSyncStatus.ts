@@ -16,11 +16,11 @@ const COUNTS_BY_PRIORITY = [
 
 interface SyncStatusDescription {
   icon: IconName;
-  /** The most important fact. */
+  /** The progress, or the first non-zero count by priority. */
   message: string;
   /** Why the sync has stopped. */
   cause?: string;
-  /** The remaining facts. */
+  /** The other non-zero counts. */
   details?: string[];
   /** 0 to 1, for a transfer of known size. */
   fraction?: number;
@@ -49,16 +49,16 @@ export function useSyncStatus(): SyncStatusDescription {
     deferredRecordingCount,
     pendingRecordingCount: summary.pendingRecordingCount - deferredRecordingCount,
   };
-  const facts: string[] = COUNTS_BY_PRIORITY.filter(name => counts[name] > 0).map(name =>
+  const countMessages: string[] = COUNTS_BY_PRIORITY.filter(name => counts[name] > 0).map(name =>
     i18n.t(`sync.${name}`, {count: counts[name]}),
   );
   const cause = isOnline ? (errorMessage ?? undefined) : i18n.t('sync.offline');
-  if (facts.length === 0 && !cause) {
+  if (countMessages.length === 0 && !cause) {
     if (summary.lastSyncedAt === null) return {icon: 'cloud-sync-outline', message: i18n.t('sync.checking')};
     return {icon: 'cloud-check-outline', message: i18n.t('sync.synced')};
   }
 
-  const [message = i18n.t('sync.paused'), ...details] = facts;
+  const [message = i18n.t('sync.paused'), ...details] = countMessages;
   if (summary.overQuotaCount > 0) details.push(i18n.t('sync.overQuotaAdvice'));
   if (!isOnline) return {icon: 'cloud-off-outline', message, cause, details};
   const hasFailed = errorMessage !== null || summary.rejectedCount + summary.overQuotaCount > 0;

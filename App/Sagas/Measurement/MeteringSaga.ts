@@ -55,7 +55,7 @@ function* createChain(run: MeasurementRun, calibration: LevelCalibration) {
   });
 }
 
-function* feedChain(
+function* processCaptureEvents(
   run: MeasurementRun,
   chain: SessionChain,
   calibration: LevelCalibration,
@@ -103,7 +103,7 @@ export function* meterCapture(run: MeasurementRun, events: Channel<CaptureEvent>
   yield* put(setMeasurementStatus('measuring'));
   let endReason: EndReason = 'interruption';
   try {
-    endReason = yield* feedChain(run, chain, calibration, events);
+    endReason = yield* processCaptureEvents(run, chain, calibration, events);
     return endReason;
   } finally {
     chain.endSession(endReason);

@@ -41,7 +41,7 @@ function* storeNote(run: MeasurementRun, session: Session) {
   }
 }
 
-/** Applies the user's choices to the saved sessions and says what happened. */
+/** Applies the user's choices to the saved sessions and shows the outcome. */
 export function* announceOutcome(run: MeasurementRun) {
   const sessions = getSavedSessions(run);
   const [firstResult] = run.saveQueue.results;

@@ -35,7 +35,7 @@ export function createBackendClient(services: Pick<Services, 'config' | 'keystor
     return credentials;
   }
 
-  /** For requests whose 401 cannot be cured by a refresh. */
+  /** For requests whose 401 a token refresh cannot resolve. */
   async function observeRejection<Body>(credentials: AuthResponse, response: Promise<Body>): Promise<Body> {
     try {
       return await response;

@@ -50,7 +50,7 @@ export function createSessionChain(options: SessionChainOptions) {
   function endSession(endReason: EndReason) {
     const {writer} = session;
     const partialSecondMaxDb = sampleCount % CAPTURE_SAMPLE_RATE_HZ > 0 ? meter.getPartialSecondMaxDb() : undefined;
-    options.onSessionEnd(() => writer.save(endReason, partialSecondMaxDb));
+    options.onSessionEnd(() => writer.saveSession(endReason, partialSecondMaxDb));
   }
 
   function isEventSecond({laeqDb, lafmaxDb}: MeterSecond) {

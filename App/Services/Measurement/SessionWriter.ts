@@ -67,9 +67,9 @@ export function createSessionWriter(options: SessionWriterOptions, startedAt: nu
       secondCount += 1;
       trailingZeroSeconds.push(second);
       if (!second.isAllZero) {
-        for (const keptSecond of trailingZeroSeconds.splice(0)) {
-          accumulator.addSecond(keptSecond);
-          unstoredSeconds.push(keptSecond);
+        for (const zeroSecond of trailingZeroSeconds.splice(0)) {
+          accumulator.addSecond(zeroSecond);
+          unstoredSeconds.push(zeroSecond);
         }
       }
       if (secondCount % CHECKPOINT_INTERVAL_SEC !== 0 || runningCheckpoint || !hasMinimumDuration()) return;
@@ -79,7 +79,7 @@ export function createSessionWriter(options: SessionWriterOptions, startedAt: nu
     },
 
     /** After a rejection it can be called again, and nothing has been lost. */
-    async save(endReason: EndReason, partialSecondMaxDb?: number): Promise<SaveResult> {
+    async saveSession(endReason: EndReason, partialSecondMaxDb?: number): Promise<SaveResult> {
       await Promise.all([recorder?.finish(), runningCheckpoint]);
       if (hasMinimumDuration()) {
         const adjacentMaxDb = trailingZeroSeconds.length === 0 ? partialSecondMaxDb : undefined;

@@ -4,7 +4,7 @@ import {getDatabasePath, type DatabaseDriver, type SqlRow} from '../DatabaseDriv
 import type {FileSystemService} from '../FileSystemService';
 
 const KEY_HEX_PATTERN = /^[0-9a-f]{64}$/;
-// The main file goes last, so that no journal outlives its database.
+// The main file is removed last, so that no journal outlives its database.
 const DATABASE_FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
 
 /** The library returns each BLOB as an ArrayBuffer. */

@@ -14,7 +14,7 @@ export function createNativeShare(share: typeof Share, platform: PhonePlatform):
         await share.open({url: toFileUrl(path), type: mimeType, title, subject: title, failOnCancel: false});
       } finally {
         // The library settles when the sheet starts to close. Until that ends, UIKit ignores the dismissal of a modal
-        // beneath it, which would then cover the app for good.
+        // beneath it, which would then cover the app permanently.
         if (platform === 'ios') await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
       }
     },

@@ -41,7 +41,7 @@ import {IosDatePicker} from './IosDatePicker';
 import {NativeMapView} from './NativeMapView';
 import {NativeSignInButton} from './NativeSignInButton';
 
-/** Hands each device library to its adapter. */
+/** Injects each device library into its adapter. */
 export function createNativeServices(): Services {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const crypto = createNativeCrypto(QuickCrypto);

@@ -22,7 +22,7 @@ async function trimClip(reader: RecordingReader, clip: Clip) {
   return {...clip, ...range, startedAt, reader, gain, gainDb: convertEnergyToLevel(gain ** 2)};
 }
 
-/** An events-only recording holds only the beginning of a noise that was already going at Start. */
+/** An events-only recording holds only the beginning of a noise that was already present at Start. */
 async function replanClip(storage: ScopeStorage, session: Session, reader: RecordingReader, {noiseRange}: Clip) {
   const {ranges} = await findRecordedRanges(reader, noiseRange.startSec, noiseRange.endSec);
   const clip = planClip(session, (await loadRequiredSeries(storage, session.id)).lafmax, ranges, noiseRange);

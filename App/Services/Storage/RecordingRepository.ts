@@ -78,7 +78,7 @@ export async function finaliseRecording(storage: ScopeStorage, sessionId: string
   return {recordingId: recording.id, audioLocalPath: getAudioLocalPath(recording.id)};
 }
 
-/** Removes files that have no key. Safe beside any writer that saves its row before it creates its file. */
+/** Removes files that have no key. Safe to run concurrently with any writer that saves its row before it creates its file. */
 export async function removeOrphanRecordings(storage: ScopeStorage): Promise<void> {
   const audioDirectory = getAudioDirectory(storage);
   const fileNames = await storage.fileSystem.listDirectory(audioDirectory);

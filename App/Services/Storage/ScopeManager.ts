@@ -70,7 +70,7 @@ export function createScopeManager(
       const storage = await storageByScope.get(accountScope)?.catch(() => undefined);
       try {
         await storage?.database.close();
-        // The key goes last: a database without its key would refuse to open.
+        // The key is removed last: a database without its key would refuse to open.
         await databaseDriver.deleteDatabase(location);
         await fileSystem.removePath(location.directory);
         await keystore.removeSecret(getScopeKeyName(accountScope));

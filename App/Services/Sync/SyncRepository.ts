@@ -68,7 +68,7 @@ export async function clearUploadFailures(executor: SqlExecutor): Promise<void> 
   await executor.query('UPDATE remote_sessions SET audio_failure = NULL WHERE audio_failure IS NOT NULL');
 }
 
-/** Not a synced change: it leaves `updatedAt` and the mutation ID alone. Does nothing to a tombstone. */
+/** Not a synced change: `updatedAt` and the mutation ID are unchanged. Does nothing to a tombstone. */
 export async function saveAudioLocation(
   executor: SqlExecutor,
   sessionId: string,

@@ -7,7 +7,7 @@ export const updateDraft = createAction('drafts/updateDraft', (draftKey: string,
   payload: {draftKey, draft: {...draft, idempotencyKey: nanoid()}},
 }));
 export const discardDraft = createAction<string>('drafts/discardDraft');
-/** Forgets every draft but the one with this key, without changing the stored ones. */
+/** Removes every draft but the one with this key from the store, and none from the database. */
 export const retainDraft = createAction<string | null>('drafts/retainDraft');
 export const restoreDrafts = createAction<DraftsByKey>('drafts/restoreDrafts');
 /** The payload is the ID of the edited post, or undefined for a new one. */

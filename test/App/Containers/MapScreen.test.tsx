@@ -8,8 +8,8 @@ import {startGuestApp} from '../Sagas/support/accountApp';
 import {createApiMember} from '../Sagas/support/apiMember';
 import {startFakeServer} from '../Services/Sync/support/fakeBackend';
 
-const FIRST_SPOT = {lat: 37.55, lon: 126.97};
-const SECOND_SPOT = offsetPosition(FIRST_SPOT, 0, 3000);
+const FIRST_POSITION = {lat: 37.55, lon: 126.97};
+const SECOND_POSITION = offsetPosition(FIRST_POSITION, 0, 3000);
 const [DAY_HOUR, NIGHT_HOUR] = ['2025-03-01T12:00:00+09:00', '2025-03-02T02:00:00+09:00'];
 
 let server;
@@ -17,9 +17,9 @@ let server;
 beforeEach(async () => {
   server = await startFakeServer();
   const member = createApiMember(server);
-  await sharePoint(member, FIRST_SPOT, {avgLeqDb: 54.9, hour: DAY_HOUR});
-  for (const hour of [DAY_HOUR, DAY_HOUR, NIGHT_HOUR]) await sharePoint(member, SECOND_SPOT, {avgLeqDb: 72, hour});
-  await sharePoint(member, offsetPosition(SECOND_SPOT, 200, 0), {avgLeqDb: 30, hour: DAY_HOUR});
+  await sharePoint(member, FIRST_POSITION, {avgLeqDb: 54.9, hour: DAY_HOUR});
+  for (const hour of [DAY_HOUR, DAY_HOUR, NIGHT_HOUR]) await sharePoint(member, SECOND_POSITION, {avgLeqDb: 72, hour});
+  await sharePoint(member, offsetPosition(SECOND_POSITION, 200, 0), {avgLeqDb: 30, hour: DAY_HOUR});
 });
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
@@ -55,14 +55,14 @@ test('cells are grey until the map SDK answers, and stay usable without it, also
 });
 
 test('compares two pinned areas by period, and never calls an unmeasured one quiet', async () => {
-  await openMap({cellId: computeCellId(FIRST_SPOT)});
+  await openMap({cellId: computeCellId(FIRST_POSITION)});
   emitMapEvent('load', 'mapbox');
   await screen.findByRole('link', {name: 'Improve this map'});
   await waitFor(() => expect(screen.getByTestId('map-view').props.markers).toHaveLength(1));
   expect(screen.queryByTestId('plain-map')).toBeNull();
   await pressButton('Pin to compare');
 
-  emitMapEvent('mapPress', offsetPosition(SECOND_SPOT, 100, 0));
+  emitMapEvent('mapPress', offsetPosition(SECOND_POSITION, 100, 0));
   await screen.findByRole('heading', {name: 'No readings'});
   await pressButton('Compare with area A');
   expect(await screen.findAllByText('Area A is 14.1 dB quieter')).toHaveLength(2);

@@ -90,7 +90,7 @@ test('after a lost 204 and a lost connection, sign-out keeps the token that lets
   await waitForWipe(await startTestApp({services}), app.accountScope);
 });
 
-test('other phones wipe the scope when they reconnect or sign out, and bring nothing back', async () => {
+test('other phones wipe the scope when they reconnect or sign out, and upload none of its data', async () => {
   const [app, offlineApp, idleApp] = [
     await startMemberApp(server),
     await startMemberApp(server),

@@ -89,9 +89,12 @@ test('without audio, a double tap exports once and asks nothing', async () => {
 test('damaged and missing audio is listed and does not block the rest', async () => {
   const app = await startTestApp();
   const storage = await app.getStorage();
-  const [damagedSession, lostSession] = [await insertRecordedSession(storage), await insertRecordedSession(storage)];
+  const [damagedSession, missingAudioSession] = [
+    await insertRecordedSession(storage),
+    await insertRecordedSession(storage),
+  ];
   app.services.fileSystem.getFileBytes(getRecordingPath(storage, damagedSession.recordingId))[getSegmentOffset(1)] ^= 1;
-  await app.services.fileSystem.removePath(getRecordingPath(storage, lostSession.recordingId));
+  await app.services.fileSystem.removePath(getRecordingPath(storage, missingAudioSession.recordingId));
   const {entries, audioNames, readText} = await runExport(app);
 
   expect(audioNames).toEqual(['22-00-50', '22-01-00'].map(time => `audio/2026-03-01_${time}_${damagedSession.id}.wav`));

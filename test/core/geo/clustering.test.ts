@@ -40,7 +40,7 @@ test('at most 147 clusters keep every visible cell and the total energy', () => 
   );
 });
 
-test('adjacent cells are separate markers at their centres when close, and one energy mean from afar', () => {
+test('adjacent cells are separate markers at their centres when close, and one energy mean at low zoom', () => {
   const cells = [createCell(VIEWPORT, 40), createCell(offsetPosition(VIEWPORT, -100, 0), 70)];
   expect(clusterCells(cells, VIEWPORT)).toEqual(
     expect.arrayContaining(

@@ -27,7 +27,7 @@ export async function startServers(buildDirectory: string, {config, isSeeded}: S
     database,
     port: 0,
     environment: {...TEST_ENVIRONMENT, ...config},
-    seed: isSeeded ? seedDatabase : seedModerator,
+    seedData: isSeeded ? seedDatabase : seedModerator,
   });
   const printer = createPdfPrinter();
   const vite = await import('vite');

@@ -55,7 +55,7 @@ test.each([
   expect([response.statusCode, message]).toEqual([413, `body: must not exceed ${byteLimit} bytes`]);
 });
 
-test.each(['gzip', 'identity'])('never passes a truncated %s download off as complete', async encoding => {
+test.each(['gzip', 'identity'])('never reports a truncated %s download as complete', async encoding => {
   const {recording} = await uploadRecordedSession(account, AUDIO_PART_BYTE_LENGTH + 1);
   let remainingQueryCount = Infinity;
   const database = server.database.withPlugin({

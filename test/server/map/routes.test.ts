@@ -49,7 +49,7 @@ test('publishes only the derived centre, and hides the count below three reading
 });
 
 test('stores a repeated share once, and never restores a withdrawn one', async () => {
-  const [pointId, overtakenId] = [randomUUID(), randomUUID()];
+  const [pointId, delayedPointId] = [randomUUID(), randomUUID()];
   await Promise.all([1, 2, 3, 4].map(() => sharePoint(member, SEOUL, {}, pointId)));
   expect((await getCell(SEOUL)).body.count).toBeNull();
 
@@ -57,7 +57,7 @@ test('stores a repeated share once, and never restores a withdrawn one', async (
   await otherMember.request('DELETE', `/map/points/${pointId}`);
   expect((await getCell(SEOUL)).status).toBe(200);
 
-  for (const id of [pointId, pointId, overtakenId]) {
+  for (const id of [pointId, pointId, delayedPointId]) {
     expect((await member.request('DELETE', `/map/points/${id}`)).status).toBe(204);
     expect(await sharePoint(member, SEOUL, {}, id)).toMatchObject({status: 409, body: {code: 'point_withdrawn'}});
   }
@@ -152,7 +152,7 @@ test('refuses invalid input with the name of the field', async () => {
   expectRefusal(await server.request('GET', '/map/cells/999999:0'), 'cellId');
 });
 
-test('admits 200 points in 24 hours, without a refund for withdrawals', async () => {
+test('admits 200 points in 24 hours, counting withdrawn ones', async () => {
   await sql`
     INSERT INTO map_withdrawn_points
     SELECT ${member.id}, gen_random_uuid(), now() - interval '1 hour' * (CASE WHEN n <= 195 THEN 23 ELSE 25 END)
@@ -176,8 +176,8 @@ test('compresses responses and lets caches revalidate them', async () => {
   expect(headers).toMatchObject({'content-encoding': 'gzip', 'cache-control': 'public, max-age=30'});
   expect(headers.vary).toMatch(/authorization.*accept-encoding/);
 
-  const revalidate = () => member.request('GET', path, {headers: {'if-none-match': headers.etag}});
-  expect(await revalidate()).toMatchObject({status: 304, headers: {'cache-control': 'private, no-cache'}});
+  const sendConditionalRequest = () => member.request('GET', path, {headers: {'if-none-match': headers.etag}});
+  expect(await sendConditionalRequest()).toMatchObject({status: 304, headers: {'cache-control': 'private, no-cache'}});
   await sharePoint(member, SEOUL, {avgLeqDb: 80});
-  expect((await revalidate()).status).toBe(200);
+  expect((await sendConditionalRequest()).status).toBe(200);
 });

@@ -8,7 +8,7 @@ import {
   createTestReports,
   fetchAllIds,
   fetchAllItems,
-  findPostsWithWrongCounters,
+  findPostsWithCounterMismatch,
 } from '../support/communityFixtures';
 import {createTestAccount, createTestAccounts, createTestServer} from '../support/testServer';
 
@@ -22,7 +22,7 @@ beforeEach(async () => {
   await server.database.deleteFrom('posts').execute();
   author = await createTestAccount(server);
 });
-afterEach(async () => expect(await findPostsWithWrongCounters(server)).toEqual([]));
+afterEach(async () => expect(await findPostsWithCounterMismatch(server)).toEqual([]));
 afterAll(() => server.close());
 
 const sendReport = (reporter, target) => reporter.request('POST', '/reports', {body: {reason: 'spam', ...target}});

@@ -37,7 +37,7 @@ export async function fetchAllItems(client: Client, path: string, query: Record<
 export const fetchAllIds = async (...parameters: Parameters<typeof fetchAllItems>) =>
   (await fetchAllItems(...parameters)).map(item => item.id);
 
-export async function findPostsWithWrongCounters({database}: TestServer) {
+export async function findPostsWithCounterMismatch({database}: TestServer) {
   const {rows} = await sql`
     select id from posts where (like_count, empathise_count, helpful_count, comment_count) <> (
       (select count(*) from reactions where post_id = posts.id and type = 'like'),

@@ -24,7 +24,7 @@ export const TEST_ENVIRONMENT = {
 
 /** Takes the identity token as the subject. */
 const unverifiedProvider: IdentityProviderClient = {
-  authenticate: async ({identityToken}) => ({subject: identityToken}),
+  verifyCredential: async ({identityToken}) => ({subject: identityToken}),
 };
 
 interface TestServerOptions {

@@ -1,4 +1,4 @@
-const waitForever = () => new Promise<never>(() => undefined);
+const createPendingPromise = () => new Promise<never>(() => undefined);
 
 /** Counts the writes to the database, files and keystore of one app process, and can fail or kill it at any of them. */
 export function createFaultInjector() {
@@ -23,8 +23,8 @@ export function createFaultInjector() {
       return new Promise<void>(faults.onKill);
     },
 
-    /** From now on no storage call settles, so no `catch` or `finally` block can tidy up. */
-    kill() {
+    /** From now on no storage call settles, so no `catch` or `finally` block can clean up. */
+    killProcess() {
       faults.isKilled = true;
       killListeners.splice(0).forEach(listener => listener());
     },
@@ -34,17 +34,17 @@ export function createFaultInjector() {
     },
 
     async runRead<Result>(read: () => Result) {
-      return faults.isKilled ? waitForever() : read();
+      return faults.isKilled ? createPendingPromise() : read();
     },
 
     /** `writePartially` leaves what an interrupted write would. */
     async runWrite<Result>(write: () => Result, writePartially?: () => void) {
-      if (faults.isKilled) return waitForever();
+      if (faults.isKilled) return createPendingPromise();
       faults.writeCount++;
       if (faults.writeCount === killingWriteNumber) {
         writePartially?.();
-        faults.kill();
-        return waitForever();
+        faults.killProcess();
+        return createPendingPromise();
       }
       if (faults.isDiskFull || faults.writeCount === failingWriteNumber) {
         writePartially?.();

@@ -114,7 +114,7 @@ test('a crash at any write keeps exactly the complete segments', async () => {
   expect([...new Set(durationsSec)]).toEqual([0, 5, 10, 12]);
 });
 
-test('orphan removal spares saved and running recordings', async () => {
+test('orphan removal keeps saved and running recordings', async () => {
   const {services, storage, recorder, waitForSegment} = await startRecorder();
   recorder.write(FIVE_SECONDS);
   await waitForSegment();

@@ -76,7 +76,7 @@ test("another recording's segments are damaged even under the same key", async (
   expect(await summariseRanges(await openRecording(storage, 'other'))).toBe('; 4 damaged');
 });
 
-test('tells a newer container and a missing file from damage', async () => {
+test('distinguishes a newer container and a missing file from damage', async () => {
   const {storage, recordingId, path, openAltered} = await createFixture({durationSec: 5});
   await expect(openAltered(bytes => void (bytes[3] = 2))).rejects.toMatchObject({kind: 'unsupported'});
   await storage.fileSystem.removePath(path);

@@ -138,7 +138,7 @@ test('keeps the events of a capture that is still stopping from the next listene
   expect(events).toEqual([[1], [3]]);
 });
 
-test('refuses a second start and leaves the running capture alone', async () => {
+test('refuses a second start without affecting the running capture', async () => {
   const {library, events, emitChunk, startCapture, startWithChunk} = createFixture();
   await startWithChunk(1);
   await expect(startCapture()).rejects.toThrow('while a capture is running');

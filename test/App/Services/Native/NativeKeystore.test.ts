@@ -1,6 +1,6 @@
 import {createNativeKeystore} from '../../../../App/Services/Native/NativeKeystore';
 
-test('tells an absent secret from a read error', async () => {
+test('distinguishes an absent secret from a read error', async () => {
   const getGenericPassword = jest
     .fn()
     .mockResolvedValueOnce({password: 'value'})

@@ -35,7 +35,7 @@ async function countParts({database, fileSystem}) {
   return rowCount + fileSystem.listFilePaths().length;
 }
 
-it('leaves only content-free tombstones in an account, which cannot be edited back to life', async () => {
+it('leaves only content-free tombstones in an account, which an edit cannot restore', async () => {
   const {storage, session, entry} = await createRecordedSession(createTestServices(), ACCOUNT_SCOPE);
   await deleteSession(storage, session.id);
 

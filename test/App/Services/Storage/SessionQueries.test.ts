@@ -57,9 +57,9 @@ it.each([{}, {isTaggedOnly: true}, {fromDate: '2027-01-05', toDate: '2027-01-06'
   'reads a page of %j from an index, without sorting',
   async filter => {
     const {database} = await openTestStorage();
-    const explainer = {query: (sql, parameters) => database.query(`EXPLAIN QUERY PLAN ${sql}`, parameters)};
+    const queryPlanExecutor = {query: (sql, parameters) => database.query(`EXPLAIN QUERY PLAN ${sql}`, parameters)};
     for (const cursor of [null, {startedAt: 1, id: 'id'}]) {
-      const steps = await listSessions(explainer, filter, {cursor, limit: 30});
+      const steps = await listSessions(queryPlanExecutor, filter, {cursor, limit: 30});
       expect(steps.map(step => step.detail)).toEqual([
         expect.stringContaining(filter.isTaggedOnly ? 'sessions_tagged_by_start' : 'sessions_by_start'),
       ]);

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {useBackButton} from './UseBackButton';
+import {useBackButton} from './useBackButton';
 
 /** `showPreviousStep` calls `onExit` on the first step. */
 export function useWizardSteps<Step>(steps: readonly Step[], onExit?: () => void) {

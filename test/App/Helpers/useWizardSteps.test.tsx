@@ -2,7 +2,7 @@ import {NavigationContext} from '@react-navigation/native';
 import {act, renderHook} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
-import {useWizardSteps} from '../../../App/Helpers/UseWizardSteps';
+import {useWizardSteps} from '../../../App/Helpers/useWizardSteps';
 
 test("Android's back button shows the previous step, and leaves the first step or a covered wizard to navigation", () => {
   const handlers = new Set();
