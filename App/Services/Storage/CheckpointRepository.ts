@@ -50,7 +50,7 @@ export async function recoverSessions(storage: ScopeStorage): Promise<number> {
     'SELECT checkpoint_json FROM session_checkpoints',
   );
   for (const row of rows) await commitCheckpoint(storage, JSON.parse(row.checkpoint_json) as SessionCheckpoint);
-  // A recording that is still not finalised began before its session's first checkpoint.
+  // A recording that is still not finalised began before its session's first checkpoint, or was being moved here.
   const recordings = await storage.database.query<{session_id: string}>(
     'SELECT session_id FROM recordings WHERE byte_length = 0',
   );

@@ -2,7 +2,7 @@ import type {DiaryEntry} from '../../Models/DiaryEntry';
 import type {Session} from '../../Models/Session';
 import type {SqlExecutor} from './Database';
 import {diaryTable, listDiaryEntries, listSessionDiaryEntries} from './DiaryRepository';
-import {discardRecording, getRecording, getRecordingPath, saveRecording} from './RecordingRepository';
+import {discardRecording, getRecording, getRecordingPath, saveRecording, type Recording} from './RecordingRepository';
 import {listReports, moveReport} from './ReportRepository';
 import type {ScopeStorage} from './ScopeStorage';
 import {deleteSessions} from './SessionDeletion';
@@ -56,8 +56,9 @@ async function copyVerifiedSamples(guest: ScopeStorage, transaction: SqlExecutor
   if (matches.length === 0) throw new Error(`The copied samples of session ${sessionId} differ from the original`);
 }
 
-const copySessions = (guest: ScopeStorage, account: ScopeStorage, sessions: Session[]) =>
+const copySessions = (guest: ScopeStorage, account: ScopeStorage, sessions: Session[], recording?: Recording) =>
   account.database.runTransaction(async transaction => {
+    if (recording) await saveRecording(transaction, recording);
     const copies = await sessionTable.readRecords(transaction, 'WHERE id IN (SELECT value FROM json_each(?))', [
       JSON.stringify(sessions.map(session => session.id)),
     ]);
@@ -86,10 +87,11 @@ async function copyRecordedSession(guest: ScopeStorage, account: ScopeStorage, s
   // The session row is committed last, so its presence means that the audio was verified.
   if (copy || !recording) return copySessions(guest, account, [session]);
   try {
-    // The key precedes the file, which would otherwise be removed as an orphan.
-    await saveRecording(account.database, recording);
+    // The key precedes the file, which would otherwise be removed as an orphan. It is finalised only with the
+    // session, so that recovery discards the copy after a kill.
+    await saveRecording(account.database, {...recording, byteLength: 0});
     await copyVerifiedFile(account, getRecordingPath(guest, recordingId), getRecordingPath(account, recordingId));
-    await copySessions(guest, account, [session]);
+    await copySessions(guest, account, [session], recording);
   } catch (error) {
     await discardRecording(account, session.id);
     throw error;

@@ -125,7 +125,7 @@ test('a guest who signs in as the author is not offered the report', async () =>
   app.dispatch(requestContentDialog({kind: 'report', target: post}));
   await signIn(app, author.subject);
 
-  expect(app.toastMessages).toContain('You cannot report what you wrote yourself');
+  await waitUntil(() => app.toastMessages.includes('You cannot report what you wrote yourself'));
   expect(selectContentDialog(app.getState())).toBeNull();
 });
 

@@ -132,12 +132,16 @@ it('moves several batches and reports progress', async () => {
   expect(fractions).toEqual([0.8, 1, 1]);
 });
 
-it('loses nothing when the app is killed at any write, and finishes when repeated', async () => {
+it('loses nothing and leaves no audio without a session when killed at any write, and finishes when repeated', async () => {
   const crashCount = await crashAtEveryWrite({
     prepare: createGuestData,
     run: ({guest, account}) => moveGuestData(guest, account),
-    verify: async (services, {expectedContents}) =>
-      expectRecoverableMove(services, {...(await openScopes(services)), expectedContents}),
+    verify: async (services, {expectedContents}) => {
+      const {guest, account} = await openScopes(services);
+      const recordedSessions = (await listSessions(account.database)).filter(session => session.recordingId);
+      expect(await services.fileSystem.listDirectory(getAudioDirectory(account))).toHaveLength(recordedSessions.length);
+      await expectRecoverableMove(services, {guest, account, expectedContents});
+    },
   });
   expect(crashCount).toBeGreaterThan(20);
 });
