@@ -8,7 +8,7 @@ export interface CipherParameters {
   associatedData: Uint8Array;
 }
 
-export interface Sha256Hash {
+interface Sha256Hash {
   update(bytes: Uint8Array): void;
   digestHex(): string;
 }

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import {DATE_PATTERN, DATE_TIME_PATTERN} from '../../core/datePatterns';
 import {i18n} from '../Localization';
 import type {DateRange} from '../Models/Report';
 
@@ -13,7 +14,7 @@ export function formatInstant(instant: number, pattern: string, utcOffsetMinutes
 }
 
 export const formatDate = (instant: number, utcOffsetMinutes?: number): string =>
-  formatInstant(instant, 'D MMM YYYY', utcOffsetMinutes);
+  formatInstant(instant, DATE_PATTERN, utcOffsetMinutes);
 
 export const formatIsoDate = (instant: number, utcOffsetMinutes?: number): string =>
   formatInstant(instant, 'YYYY-MM-DD', utcOffsetMinutes);
@@ -22,7 +23,7 @@ export const formatTime = (instant: number, utcOffsetMinutes?: number): string =
   formatInstant(instant, 'HH:mm', utcOffsetMinutes);
 
 export const formatDateTime = (instant: number, utcOffsetMinutes?: number): string =>
-  formatInstant(instant, 'D MMM YYYY, HH:mm', utcOffsetMinutes);
+  formatInstant(instant, DATE_TIME_PATTERN, utcOffsetMinutes);
 
 export function formatDateRange({fromDate, toDate}: DateRange): string {
   const [from, to] = [fromDate, toDate].map(date => formatDate(Date.parse(date), 0));

@@ -1,3 +1,4 @@
+import {DATE_PATTERN, TIME_WITH_SECONDS_PATTERN, WEEKDAY_DATE_PATTERN} from '../../core/datePatterns';
 import {i18n} from '../Localization';
 import type {DiaryEntry} from '../Models/DiaryEntry';
 import type {Session} from '../Models/Session';
@@ -12,10 +13,10 @@ interface LocalInterval {
 export const joinDetails = (details: (string | null | false)[]): string => details.filter(Boolean).join(' · ');
 
 export const formatDay = (instant: number, utcOffsetMinutes: number): string =>
-  formatInstant(instant, 'ddd D MMM YYYY', utcOffsetMinutes);
+  formatInstant(instant, WEEKDAY_DATE_PATTERN, utcOffsetMinutes);
 
 export const formatTimeWithSeconds = (instant: number, utcOffsetMinutes?: number): string =>
-  formatInstant(instant, 'HH:mm:ss', utcOffsetMinutes);
+  formatInstant(instant, TIME_WITH_SECONDS_PATTERN, utcOffsetMinutes);
 
 /** From the start of `first` to the end of `last`, each at its own UTC offset. One time when both are equal. */
 export function formatTimeRange(first: LocalInterval, last = first): string {
@@ -30,7 +31,7 @@ export function formatNightTitle(first: LocalInterval, last: LocalInterval): str
   const formatEnd = (pattern: string) => formatInstant(last.endedAt, pattern, last.utcOffsetMinutes);
   const startDate = formatStart(formatStart('M') === formatEnd('M') ? 'D' : 'D MMM');
   const prefix = formatStart('D') === formatEnd('D') ? '' : `${startDate}–`;
-  return i18n.t('history.night', {dates: prefix + formatEnd('D MMM YYYY')});
+  return i18n.t('history.night', {dates: prefix + formatEnd(DATE_PATTERN)});
 }
 
 /** The key of a session's backup state in `sessionStatus`. Null for a guest. */

@@ -11,7 +11,7 @@ const LABEL_CHARACTER_WIDTH = 6;
 const MIN_RANGE_WIDTH = 2;
 const RANGE_MARKER_HEIGHT = 5;
 
-export interface HighlightedRange {
+interface HighlightedRange {
   startSec: number;
   endSec: number;
   isMuted?: boolean;

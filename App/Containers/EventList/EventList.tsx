@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
+import {useVisibleRows} from '../../Helpers/useVisibleRows';
 import {useAppSelector} from '../../Stores/Hooks';
 import {CommonStyles} from '../../Theme';
 import type {TimedEvent} from '../../../core/acoustics/eventTimeline';
@@ -18,7 +19,7 @@ import {EventItem} from './EventItem';
 import {ThresholdControl} from './ThresholdControl';
 
 const INITIAL_ROW_COUNT = 5;
-const ROW_COUNT_INCREMENT = 25;
+const PAGE_ROW_COUNT = 25;
 
 const COMPARATORS = {
   byTime: (first: TimedEvent, second: TimedEvent) => first.startedAt - second.startedAt,
@@ -36,8 +37,8 @@ export function EventList({events, sessions, diaryEntries}: EventListProps) {
   const dispatch = useDispatch();
   const thresholdDb = useAppSelector(selectEventThresholdDb);
   const [order, setOrder] = useState<keyof typeof COMPARATORS>('byTime');
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const sortedEvents = useMemo(() => [...events].sort(COMPARATORS[order]), [events, order]);
+  const {visibleRows, remainingCount, showMoreRows} = useVisibleRows(sortedEvents, INITIAL_ROW_COUNT, PAGE_ROW_COUNT);
 
   function renderEvent(event: TimedEvent) {
     const session = sessions.find(({id}) => id === event.sessionId);
@@ -65,14 +66,9 @@ export function EventList({events, sessions, diaryEntries}: EventListProps) {
       {events.length === 0 ? (
         <AppText variant="small">{t('events.none')}</AppText>
       ) : (
-        <View>{sortedEvents.slice(0, rowCount).map(renderEvent)}</View>
+        <View>{visibleRows.map(renderEvent)}</View>
       )}
-      {events.length > rowCount && (
-        <LinkButton
-          label={t('events.showMore', {remainingCount: events.length - rowCount})}
-          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
-        />
-      )}
+      {remainingCount > 0 && <LinkButton label={t('events.showMore', {remainingCount})} onPress={showMoreRows} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
+import {useVisibleRows} from '../../Helpers/useVisibleRows';
 import {useAppSelector} from '../../Stores/Hooks';
 import {CommonStyles} from '../../Theme';
 import {formatDateTime, formatDuration} from '../../Helpers/Formatting';
@@ -22,7 +22,7 @@ export function SessionPicker({sessions}: {sessions: Session[]}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const selectedIds = useAppSelector(selectReportSessionIds);
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const {visibleRows, remainingCount, showMoreRows} = useVisibleRows(sessions, INITIAL_ROW_COUNT, PAGE_ROW_COUNT);
   const areAllSelected = selectedIds.length === sessions.length;
 
   if (sessions.length === 0) return <AppText colour="secondaryText">{t('report.builder.noCandidates')}</AppText>;
@@ -37,7 +37,7 @@ export function SessionPicker({sessions}: {sessions: Session[]}) {
           onPress={() => dispatch(setSelectedIds(areAllSelected ? [] : sessions.map(session => session.id)))}
         />
       </View>
-      {sessions.slice(0, rowCount).map(({id, startedAt, utcOffsetMinutes, durationSec, avgLeqDb, band}) => (
+      {visibleRows.map(({id, startedAt, utcOffsetMinutes, durationSec, avgLeqDb, band}) => (
         <ToggleRow
           key={id}
           role="checkbox"
@@ -52,12 +52,7 @@ export function SessionPicker({sessions}: {sessions: Session[]}) {
           }
         />
       ))}
-      {rowCount < sessions.length && (
-        <LinkButton
-          label={t('report.showMore', {remainingCount: sessions.length - rowCount})}
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        />
-      )}
+      {remainingCount > 0 && <LinkButton label={t('report.showMore', {remainingCount})} onPress={showMoreRows} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useVisibleRows} from '../../Helpers/useVisibleRows';
 import {CommonStyles, usePalette} from '../../Theme';
 import {MAX_CELL_FONT_SCALE, useStyles} from './ReportPreviewScreenStyle';
 import {formatDateTime, formatDuration, formatLevel, formatOffset} from '../../Helpers/Formatting';
@@ -61,7 +61,7 @@ function SessionTableRow({session}: {session: ReportSession}) {
 export function SessionTable({sessions}: {sessions: readonly ReportSession[]}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const {visibleRows, remainingCount, showMoreRows} = useVisibleRows(sessions, INITIAL_ROW_COUNT, PAGE_ROW_COUNT);
   return (
     <View>
       <SectionLabel>{t('report.measurements')}</SectionLabel>
@@ -81,15 +81,10 @@ export function SessionTable({sessions}: {sessions: readonly ReportSession[]}) {
           </AppText>
         ))}
       </View>
-      {sessions.slice(0, rowCount).map(session => (
+      {visibleRows.map(session => (
         <SessionTableRow key={session.id} session={session} />
       ))}
-      {rowCount < sessions.length && (
-        <LinkButton
-          label={t('report.showMore', {remainingCount: sessions.length - rowCount})}
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        />
-      )}
+      {remainingCount > 0 && <LinkButton label={t('report.showMore', {remainingCount})} onPress={showMoreRows} />}
     </View>
   );
 }

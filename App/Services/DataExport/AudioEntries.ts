@@ -1,4 +1,5 @@
 import type {Session} from '../../Models/Session';
+import {formatFileStem} from '../Archive/FileStem';
 import type {ZipWriter} from '../Archive/ZipWriter';
 import {openRecording, RecordingError} from '../Audio/RecordingReader';
 import {findRecordedRanges, writeWav} from '../Audio/WavExport';
@@ -6,7 +7,6 @@ import type {ScopedBackend} from '../Backend/BackendClient';
 import {hasErrorKind} from '../Backend/BackendError';
 import type {ScopeStorage} from '../Storage/ScopeStorage';
 import {ensureAudioDownloaded} from '../Sync/AudioDownload';
-import {formatFileStem} from './RecordEntries';
 
 export interface ExportSource {
   storage: ScopeStorage;

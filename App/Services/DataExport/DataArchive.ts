@@ -2,6 +2,7 @@ import {writeLevelsCsv} from '../../../core/export/levelsCsv';
 import {formatDateTime} from '../../Helpers/Formatting';
 import {i18n} from '../../Localization';
 import type {Session} from '../../Models/Session';
+import {formatFileStem} from '../Archive/FileStem';
 import {createZipWriter, type ZipWriter} from '../Archive/ZipWriter';
 import {fetchAccountRecords} from '../Backend/DataExportApi';
 import {listDiaryEntries} from '../Storage/DiaryRepository';
@@ -10,7 +11,7 @@ import type {ScopeStorage} from '../Storage/ScopeStorage';
 import {listSessions} from '../Storage/SessionQueries';
 import {getLevelSeries} from '../Storage/SessionRepository';
 import {addAudioEntries, type ExportSource} from './AudioEntries';
-import {addDiaryEntries, addSessionEntries, formatFileStem} from './RecordEntries';
+import {addDiaryEntries, addSessionEntries} from './RecordEntries';
 import {addReportEntries} from './ReportEntries';
 
 // Estimates of archive bytes, for the free-space check and as progress weights.

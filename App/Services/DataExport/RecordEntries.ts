@@ -1,6 +1,5 @@
 import {formatCsvHeader, formatCsvRows, type CsvValue} from '../../../core/export/csv';
 import {formatIsoTime} from '../../../core/export/isoTime';
-import {formatInstant} from '../../Helpers/Formatting';
 import type {DiaryEntry} from '../../Models/DiaryEntry';
 import type {Session} from '../../Models/Session';
 import type {ZipWriter} from '../Archive/ZipWriter';
@@ -48,10 +47,6 @@ const DIARY_FIELDS = [
   'createdAt',
   'updatedAt',
 ] as const;
-
-/** Sorts by local time, and holds no user text. */
-export const formatFileStem = (id: string, instant: number, utcOffsetMinutes?: number) =>
-  `${formatInstant(instant, 'YYYY-MM-DD_HH-mm-ss', utcOffsetMinutes)}_${id}`;
 
 /** Adds `records` as `stem`.json and as `stem`.csv. */
 async function addRecordEntries<Model extends Session | DiaryEntry>(

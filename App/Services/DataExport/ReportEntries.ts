@@ -1,8 +1,8 @@
 import type {Report} from '../../Models/Report';
+import {formatFileStem} from '../Archive/FileStem';
 import type {ZipWriter} from '../Archive/ZipWriter';
 import {listReports, readReportPdf} from '../Storage/ReportRepository';
 import type {ScopeStorage} from '../Storage/ScopeStorage';
-import {formatFileStem} from './RecordEntries';
 
 /** Returns the reports whose PDF could not be read. */
 export async function addReportEntries(zip: ZipWriter, storage: ScopeStorage): Promise<Report[]> {

@@ -1,8 +1,9 @@
 import type {LevelStatistics} from '../../acoustics/statistics';
+import {DATE_TIME_PATTERN, TIME_WITH_SECONDS_PATTERN, WEEKDAY_DATE_PATTERN} from '../../datePatterns';
 import {getClipFileName} from '../clipCandidates';
 import {renderDailyChart, splitIntoCharts} from '../dailyChart';
 import {DISTURBANCE_LEVEL_DB} from '../nightStatistics';
-import {createColumn, DATE_PATTERN, NO_VALUE, TIME_PATTERN, type DocumentContext} from './documentContext';
+import {createColumn, NO_VALUE, type DocumentContext} from './documentContext';
 import {html} from './markup';
 import {CONTENT_WIDTH, FONT_FAMILY} from './stylesheet';
 import {startIncidentTable} from './summarySections';
@@ -29,7 +30,7 @@ export async function addNightTable({layout, text, analysis: {nights}, onStep}: 
   ]);
   for (const night of nights) {
     addRow([
-      text.formatDay(night.dayNumber, DATE_PATTERN),
+      text.formatDay(night.dayNumber, WEEKDAY_DATE_PATTERN),
       formatDuration(night.measuredSec),
       night.eventCount,
       night.eventCount > 0 ? formatDuration(night.eventDurationSec) : NO_VALUE,
@@ -49,7 +50,7 @@ export async function addDiary(context: DocumentContext) {
   for (const row of analysis.diaryRows) {
     const isUnmeasured = row.maxDb === null;
     const writtenAt = isUnmeasured
-      ? text.formatInstant(row.createdAt ?? 0, 'D MMM YYYY, HH:mm', row.utcOffsetMinutes)
+      ? text.formatInstant(row.createdAt ?? 0, DATE_TIME_PATTERN, row.utcOffsetMinutes)
       : '';
     addIncident(
       row,
@@ -81,7 +82,9 @@ export async function addSessionTable({layout, text, analysis: {sessions, totals
   ]);
   for (const session of sessions) {
     const {startedAt, utcOffsetMinutes, peakCount, offsetDb, recordingId, note} = session;
-    const start = [DATE_PATTERN, TIME_PATTERN].map(pattern => formatInstant(startedAt, pattern, utcOffsetMinutes));
+    const start = [WEEKDAY_DATE_PATTERN, TIME_WITH_SECONDS_PATTERN].map(pattern =>
+      formatInstant(startedAt, pattern, utcOffsetMinutes),
+    );
     addRow(
       [
         ...start,
@@ -130,7 +133,9 @@ export function addClipTable({layout, text, clips}: DocumentContext) {
     createColumn(text, 'gain', 100, true),
   ]);
   for (const [index, {startedAt, utcOffsetMinutes, startSec, endSec, maxDb, gainDb}] of clips.entries()) {
-    const start = [DATE_PATTERN, TIME_PATTERN].map(pattern => text.formatInstant(startedAt, pattern, utcOffsetMinutes));
+    const start = [WEEKDAY_DATE_PATTERN, TIME_WITH_SECONDS_PATTERN].map(pattern =>
+      text.formatInstant(startedAt, pattern, utcOffsetMinutes),
+    );
     addRow([
       index + 1,
       getClipFileName(index),

@@ -35,8 +35,6 @@ export interface DocumentContext extends DocumentRequest {
   layout: PageLayout;
 }
 
-export const DATE_PATTERN = 'ddd D MMM YYYY';
-export const TIME_PATTERN = 'HH:mm:ss';
 export const NO_VALUE = '–';
 
 export const createColumn = ({t}: DocumentText, name: string, width?: number, isNumeric = false): Column => ({

@@ -1,3 +1,4 @@
+import {DATE_TIME_PATTERN} from '../../datePatterns';
 import {NO_VALUE, type DocumentContext} from './documentContext';
 import {html} from './markup';
 import {FIGURES_HEIGHT} from './stylesheet';
@@ -43,7 +44,7 @@ function describeSteadyNoise({text, analysis: {steadySessions}}: DocumentContext
     count: steadySessions.length,
     level: text.formatLevel(avgLeqDb),
     duration: text.formatDuration(durationSec),
-    start: text.formatInstant(startedAt, 'D MMM YYYY, HH:mm', utcOffsetMinutes),
+    start: text.formatInstant(startedAt, DATE_TIME_PATTERN, utcOffsetMinutes),
   });
 }
 

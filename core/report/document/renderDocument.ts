@@ -1,3 +1,4 @@
+import {DATE_TIME_PATTERN} from '../../datePatterns';
 import {addClipTable, addDailyCharts, addDiary, addNightTable, addSessionTable} from './detailSections';
 import type {DocumentRequest} from './documentContext';
 import {addHourlyChart} from './hourlyChartSection';
@@ -29,7 +30,7 @@ export async function renderDocument(request: DocumentRequest): Promise<string> 
 
   const footer = t('report.document.footer', {
     period: request.period,
-    createdAt: formatInstant(request.createdAt, 'D MMM YYYY, HH:mm'),
+    createdAt: formatInstant(request.createdAt, DATE_TIME_PATTERN),
   });
   const pages = context.layout.finishPages().map((blocks, index, {length: pageCount}) => {
     const pageLabel = t('report.document.page', {pageNumber: index + 1, pageCount});

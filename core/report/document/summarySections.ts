@@ -1,6 +1,7 @@
+import {TIME_WITH_SECONDS_PATTERN, WEEKDAY_DATE_PATTERN} from '../../datePatterns';
 import {findClipNumbers} from '../clipCandidates';
 import type {DiaryRow} from '../reportTypes';
-import {createColumn, DATE_PATTERN, NO_VALUE, TIME_PATTERN, type DocumentContext} from './documentContext';
+import {createColumn, NO_VALUE, type DocumentContext} from './documentContext';
 import {addFindings} from './findingsSection';
 import {html} from './markup';
 import {TITLE_HEIGHT} from './stylesheet';
@@ -24,8 +25,8 @@ export function startIncidentTable({layout, text, clips}: DocumentContext) {
   return function addIncident(incident: Omit<DiaryRow, 'note' | 'createdAt'>, note?: string) {
     const {startedAt, endedAt, utcOffsetMinutes, maxDb, noiseType, room, effect} = incident;
     const cells = [
-      formatInstant(startedAt, DATE_PATTERN, utcOffsetMinutes),
-      formatInstant(startedAt, maxDb === null ? 'HH:mm' : TIME_PATTERN, utcOffsetMinutes),
+      formatInstant(startedAt, WEEKDAY_DATE_PATTERN, utcOffsetMinutes),
+      formatInstant(startedAt, maxDb === null ? 'HH:mm' : TIME_WITH_SECONDS_PATTERN, utcOffsetMinutes),
       text.formatDuration((endedAt - startedAt) / 1000),
       maxDb === null ? NO_VALUE : text.formatLevel(maxDb),
       noiseType ? t(`noiseTypes.${noiseType}`) : NO_VALUE,
