@@ -2,7 +2,7 @@ import {createBlockEncoder} from './blockEncoder';
 import {SEGMENT_DURATION_SEC, type Segment} from './container';
 
 /** Audio kept before and after an event. */
-const EVENT_MARGIN_SEC = 5;
+export const EVENT_MARGIN_SEC = 5;
 
 export type RecordingMode = 'continuous' | 'events';
 
