@@ -2,7 +2,6 @@ import {createNavigationContainerRef} from '@react-navigation/native';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {MenuProvider} from 'react-native-popup-menu';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
@@ -12,6 +11,7 @@ import {i18n} from './Localization';
 import type {StackRoutes} from './Navigators/Routes';
 import type {Services} from './Services';
 import {createAppStore} from './Stores/AppStore';
+import {PopupMenuProvider} from './Components/PopupMenuProvider';
 import {AppShell} from './Containers/AppShell/AppShell';
 import {PaletteProvider} from './Containers/AppShell/PaletteProvider';
 
@@ -29,9 +29,9 @@ export function createApp(services: Services) {
               <GestureHandlerRootView style={CommonStyles.fill}>
                 <SafeAreaProvider>
                   <KeyboardProvider>
-                    <MenuProvider backHandler>
+                    <PopupMenuProvider>
                       <AppShell navigation={navigation} />
-                    </MenuProvider>
+                    </PopupMenuProvider>
                   </KeyboardProvider>
                 </SafeAreaProvider>
               </GestureHandlerRootView>

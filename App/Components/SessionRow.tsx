@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CommonStyles, Sizes, usePalette} from '../Theme';
-import {formatDateTime, formatDuration, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
+import {formatDateTime, formatDuration, formatLevel, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
 import {getBackupStatus, joinDetails} from '../Helpers/SessionFormatting';
 import {SECONDS_PER_HOUR} from '../../core/report/localTime';
 import type {Session} from '../Models/Session';
@@ -47,11 +47,13 @@ export function SessionRow({session, isSelected, onPress, onLongPress}: SessionR
   const statuses = listStatuses(session);
   const backupStatus = getBackupStatus(session);
   const duration = formatDuration(durationSec < SECONDS_PER_HOUR ? durationSec : durationSec - (durationSec % 60));
+  const maximum = t('history.maxLevel', {level: formatLevel(session.maxDb)});
   const labelParts = [
     formatDateTime(startedAt, utcOffsetMinutes),
     duration,
     formatLevelWithUnit(session.avgLeqDb),
     t(`bands.${band}`),
+    maximum,
     ...statuses.map(status => t(`sessionStatus.${status}`)),
     note,
   ];
@@ -68,6 +70,9 @@ export function SessionRow({session, isSelected, onPress, onLongPress}: SessionR
       <View style={CommonStyles.wrappingRow}>
         <AppText variant="smallBold" style={{color: palette.bands[band]}}>
           {t(`bands.${band}`)}
+        </AppText>
+        <AppText variant="small" colour="secondaryText">
+          {maximum}
         </AppText>
         {statuses.map(status => (
           <Icon

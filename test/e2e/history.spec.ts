@@ -21,7 +21,9 @@ test('History pages, filters by each session’s own date, and selects every mat
   ]);
   await app.reloadPage();
   await app.openTab('History');
-  await expect(rows.nth(1)).toHaveAccessibleName('11 Mar 2026, 01:30, 1 min, 72.5 dB(A), Very loud, Tagged for report');
+  await expect(rows.nth(1)).toHaveAccessibleName(
+    '11 Mar 2026, 01:30, 1 min, 72.5 dB(A), Very loud, max 72.5, Tagged for report',
+  );
 
   await app.pressButton('Create report');
   await expect(app.getButton('Create report (0)')).toBeDisabled();

@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
-import {CommonStyles} from '../../Theme';
 import {closeAccountDialog, requestGuestMove} from '../../Stores/Account/Actions';
 import {selectAccountState} from '../../Stores/Account/Selectors';
 import {AppText} from '../../Components/AppText';
@@ -23,7 +21,27 @@ export function SignInDialog({step}: {step: 'signIn' | 'guestMove'}) {
   const closeDialog = () => !isBusy && dispatch(closeAccountDialog());
 
   return (
-    <CentredModal title={t(`account.${step}.title`)} onDismiss={closeDialog}>
+    <CentredModal
+      title={t(`account.${step}.title`)}
+      onDismiss={closeDialog}
+      buttons={
+        <>
+          {step === 'guestMove' && (
+            <PrimaryButton
+              label={t('account.guestMove.confirm')}
+              isBusy={isBusy}
+              onPress={() => dispatch(requestGuestMove())}
+            />
+          )}
+          <PrimaryButton
+            label={t(`account.${step}.decline`)}
+            variant="outlined"
+            isDisabled={isBusy}
+            onPress={closeDialog}
+          />
+        </>
+      }
+    >
       {step === 'guestMove' && guestDataCounts && (
         <AppText variant="bold">{formatGuestDataCounts(guestDataCounts)}</AppText>
       )}
@@ -33,21 +51,6 @@ export function SignInDialog({step}: {step: 'signIn' | 'guestMove'}) {
         <ProgressBar label={t('account.guestMove.progress')} progress={guestMoveProgress} />
       )}
       {step === 'signIn' && <SignInButtons />}
-      <View style={CommonStyles.stack}>
-        {step === 'guestMove' && (
-          <PrimaryButton
-            label={t('account.guestMove.confirm')}
-            isBusy={isBusy}
-            onPress={() => dispatch(requestGuestMove())}
-          />
-        )}
-        <PrimaryButton
-          label={t(`account.${step}.decline`)}
-          variant="outlined"
-          isDisabled={isBusy}
-          onPress={closeDialog}
-        />
-      </View>
     </CentredModal>
   );
 }

@@ -25,7 +25,28 @@ export function DataExportDialog() {
   const closeDialog = () => dispatch(closeDataExport());
 
   return (
-    <CentredModal title={t('dataExport.title')} onDismiss={() => !isExporting && closeDialog()}>
+    <CentredModal
+      title={t('dataExport.title')}
+      onDismiss={() => !isExporting && closeDialog()}
+      buttons={
+        <>
+          {!isExporting && (
+            <PrimaryButton
+              label={t(failure ? 'common.retry' : 'dataExport.start')}
+              onPress={() => dispatch(startDataExport({includesAudio, includesServerData: true}))}
+            />
+          )}
+          {failure?.isServerFailure && (
+            <PrimaryButton
+              label={t('dataExport.startLocal')}
+              variant="outlined"
+              onPress={() => dispatch(startDataExport({includesAudio, includesServerData: false}))}
+            />
+          )}
+          <PrimaryButton label={t('common.cancel')} variant="outlined" onPress={closeDialog} />
+        </>
+      }
+    >
       {failure ? <Banner severity="error" message={failure.message} /> : <AppText>{t('dataExport.notice')}</AppText>}
       {isExporting && (
         <View style={CommonStyles.stack}>
@@ -43,22 +64,6 @@ export function DataExportDialog() {
           onChange={setIncludesAudio}
         />
       )}
-      <View style={CommonStyles.stack}>
-        {!isExporting && (
-          <PrimaryButton
-            label={t(failure ? 'common.retry' : 'dataExport.start')}
-            onPress={() => dispatch(startDataExport({includesAudio, includesServerData: true}))}
-          />
-        )}
-        {failure?.isServerFailure && (
-          <PrimaryButton
-            label={t('dataExport.startLocal')}
-            variant="outlined"
-            onPress={() => dispatch(startDataExport({includesAudio, includesServerData: false}))}
-          />
-        )}
-        <PrimaryButton label={t('common.cancel')} variant="outlined" onPress={closeDialog} />
-      </View>
     </CentredModal>
   );
 }

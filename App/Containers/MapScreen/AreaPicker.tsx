@@ -40,7 +40,9 @@ export function AreaPickerPanel({areaName, onConfirm, onCancel}: AreaPickerPanel
   return (
     <MapPanel label={t('compareAreas.chooseArea', {areaName})} onDismiss={onCancel}>
       <View style={CommonStyles.row}>
-        <AppText style={CommonStyles.fill}>{t('map.picker.hint')}</AppText>
+        <AppText variant="small" style={CommonStyles.fill}>
+          {t('map.picker.hint')}
+        </AppText>
         <IconButton icon="close" colour="secondaryText" label={t('common.cancel')} onPress={onCancel} />
       </View>
       <PrimaryButton icon="map-marker-outline" label={t('map.picker.confirm', {areaName})} onPress={onConfirm} />

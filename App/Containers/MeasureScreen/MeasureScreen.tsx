@@ -64,8 +64,8 @@ export function MeasureScreen({navigation}: TabScreenProps<'Measure'>) {
 
   const openOvernightSetup = () => navigation.navigate('OvernightSetup');
   const menuItems: PopupMenuItem[] = [
-    {label: t('overnight.title'), icon: 'weather-night', onSelect: openOvernightSetup},
-    {label: t('calibration.title'), icon: 'tune', onSelect: () => navigation.navigate('Calibration')},
+    {label: t('overnight.open'), icon: 'weather-night', onSelect: openOvernightSetup},
+    {label: t('settings.calibrate.title'), icon: 'tune', onSelect: () => navigation.navigate('Calibration')},
   ];
   return (
     <ScreenLayout

@@ -38,9 +38,7 @@ export function ShareNotice({point, onConfirm, onCancel}: ShareNoticeProps) {
           values ? (
             <InfoRow key={name} label={t(`mapSharing.notice.labels.${name}`)} value={values[name]} />
           ) : (
-            <AppText key={name} variant="smallBold">
-              {t(`mapSharing.notice.descriptions.${name}`)}
-            </AppText>
+            <AppText key={name}>{t(`mapSharing.notice.descriptions.${name}`)}</AppText>
           ),
         )}
       </InfoCard>
