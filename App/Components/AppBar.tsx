@@ -21,7 +21,13 @@ export function AppBar({title, menuItems = [], onBack}: AppBarProps) {
     <View style={[styles.bar, {paddingTop: insets.top, height: insets.top + Sizes.appBarHeight}]}>
       <View style={styles.action}>
         {onBack && (
-          <IconButton icon="chevron-left" size={32} colour="onBrand" label={t('common.back')} onPress={onBack} />
+          <IconButton
+            icon="chevron-left"
+            size={Sizes.prominentIcon}
+            colour="onBrand"
+            label={t('common.back')}
+            onPress={onBack}
+          />
         )}
       </View>
       <AppText

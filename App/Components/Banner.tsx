@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(palette => ({
     ...CommonStyles.row,
     minHeight: Sizes.touchTarget,
     paddingHorizontal: Spacing.sm,
-    borderWidth: 1,
+    borderWidth: Sizes.borderWidth,
     borderRadius: Sizes.controlRadius,
   },
   message: {flex: 1, paddingVertical: Spacing.sm},

@@ -67,7 +67,7 @@ export function CentredModal({title, children, buttons, onDismiss}: CentredModal
 const useStyles = createThemedStyles(palette => ({
   dialog: {
     maxHeight: '90%',
-    borderWidth: 1,
+    borderWidth: Sizes.borderWidth,
     borderColor: palette.separator,
     borderRadius: Sizes.cardRadius,
     backgroundColor: palette.surface,

@@ -1,6 +1,6 @@
 import {Pressable, View} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../Theme';
+import {CommonStyles, createThemedStyles, getControlFrame, Spacing} from '../Theme';
 import {AppText} from './AppText';
 
 interface ChoiceChipsProps<Value> {
@@ -40,9 +40,7 @@ const useStyles = createThemedStyles(palette => ({
     ...CommonStyles.touchTarget,
     maxWidth: '100%',
     paddingHorizontal: Spacing.sm + Spacing.xs,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    borderRadius: Sizes.controlRadius,
+    ...getControlFrame(palette),
     backgroundColor: palette.background,
   },
   selectedChip: {borderColor: palette.brand, backgroundColor: palette.brand},

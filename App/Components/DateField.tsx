@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {useServices} from '../Helpers/ServicesContext';
-import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../Theme';
+import {CommonStyles, createThemedStyles, getControlFrame, Sizes, Spacing} from '../Theme';
 import {formatDate, formatTime} from '../Helpers/Formatting';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -63,8 +63,6 @@ const useStyles = createThemedStyles(palette => ({
     alignItems: 'center',
     minHeight: Sizes.controlHeight,
     padding: Spacing.sm,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    borderRadius: Sizes.controlRadius,
+    ...getControlFrame(palette),
   },
 }));

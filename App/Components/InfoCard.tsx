@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../Theme';
+import {CommonStyles, createThemedStyles, getTintedFrame, Sizes, Spacing} from '../Theme';
 import {SectionLabel} from './SectionLabel';
 
 interface InfoCardProps {
@@ -24,9 +24,6 @@ const useStyles = createThemedStyles(palette => ({
   card: {
     gap: Spacing.sm,
     padding: Spacing.md,
-    borderWidth: 1,
-    borderColor: palette.brand,
-    borderRadius: Sizes.cardRadius,
-    backgroundColor: palette.brandTint,
+    ...getTintedFrame(palette, Sizes.cardRadius),
   },
 }));

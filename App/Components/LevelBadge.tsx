@@ -23,5 +23,10 @@ export function LevelBadge({levelDb}: {levelDb: number}) {
 }
 
 const styles = StyleSheet.create({
-  badge: {alignItems: 'center', minWidth: 60, padding: Spacing.xs, borderRadius: Sizes.controlRadius},
+  badge: {
+    alignItems: 'center',
+    minWidth: Sizes.levelBadgeWidth,
+    padding: Spacing.xs,
+    borderRadius: Sizes.controlRadius,
+  },
 });

@@ -2,7 +2,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Spacing} from '../Theme';
+import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../Theme';
 import {formatElapsedTime, formatLevel, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
 import {formatTimeRange, formatTimeWithSeconds} from '../Helpers/SessionFormatting';
 import type {MeasuredPeriod} from '../../core/acoustics/nightSummary';
@@ -86,7 +86,7 @@ export function LevelTimeline(props: LevelTimelineProps) {
 const useStyles = createThemedStyles(palette => ({
   timeline: {gap: Spacing.xs},
   legend: {...CommonStyles.wrappingRow, justifyContent: 'center', columnGap: Spacing.md},
-  level: {width: Spacing.md, height: 2, backgroundColor: palette.text},
-  maxLevel: {width: Spacing.md, height: 1, backgroundColor: palette.inputBorder},
+  level: {width: Spacing.md, height: Sizes.chartLineWidth, backgroundColor: palette.text},
+  maxLevel: {width: Spacing.md, height: Sizes.chartLineWidth / 2, backgroundColor: palette.inputBorder},
   event: {width: Spacing.md, height: Spacing.xs, backgroundColor: palette.link},
 }));

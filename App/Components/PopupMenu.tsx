@@ -55,8 +55,8 @@ export function PopupMenu({label, items, colour = 'secondaryText'}: PopupMenuPro
 
 const useStyles = createThemedStyles(palette => ({
   options: {
-    width: 256,
-    borderWidth: 1,
+    width: Sizes.menuWidth,
+    borderWidth: Sizes.borderWidth,
     borderColor: palette.brand,
     borderRadius: Sizes.controlRadius,
     backgroundColor: palette.surface,

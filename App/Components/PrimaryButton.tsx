@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: Sizes.controlRadius,
   },
   filled: {backgroundColor: palette.brand},
-  outlined: {borderWidth: 1, borderColor: palette.link},
+  outlined: {borderWidth: Sizes.borderWidth, borderColor: palette.link},
   danger: {backgroundColor: palette.danger},
   disabled: {borderColor: palette.disabled, backgroundColor: palette.disabled},
   label: {flexShrink: 1, textAlign: 'center'},

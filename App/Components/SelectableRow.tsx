@@ -1,5 +1,5 @@
-import {Icon} from './Icon';
 import {ListRow, type ListRowProps} from './ListRow';
+import {ToggleIcon} from './ToggleIcon';
 
 /** A checkbox when `isSelected` is defined. It stays mounted across modes, so a long press can start a selection. */
 export function SelectableRow({isSelected, ...rowProps}: ListRowProps & {isSelected?: boolean}) {
@@ -9,12 +9,7 @@ export function SelectableRow({isSelected, ...rowProps}: ListRowProps & {isSelec
       {...rowProps}
       role="checkbox"
       aria-checked={isSelected}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          colour={isSelected ? 'link' : 'inputBorder'}
-        />
-      }
+      trailing={<ToggleIcon role="checkbox" isChecked={isSelected} />}
     />
   );
 }

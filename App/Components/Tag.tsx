@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {createThemedStyles, Sizes, Spacing} from '../Theme';
+import {createThemedStyles, getTintedFrame, Sizes, Spacing} from '../Theme';
 import {AppText} from './AppText';
 
 export function Tag({label, isWarning}: {label: string; isWarning?: boolean}) {
@@ -17,10 +17,7 @@ export function Tag({label, isWarning}: {label: string; isWarning?: boolean}) {
 const useStyles = createThemedStyles(palette => ({
   tag: {
     paddingHorizontal: Spacing.sm,
-    borderWidth: 1,
-    borderColor: palette.brand,
-    borderRadius: Sizes.controlRadius,
-    backgroundColor: palette.brandTint,
+    ...getTintedFrame(palette, Sizes.controlRadius),
   },
   warningTag: {borderColor: palette.warning, backgroundColor: palette.warningTint},
 }));

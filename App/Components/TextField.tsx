@@ -1,7 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
-import {CommonStyles, createThemedStyles, getMaxFontScale, Sizes, Spacing, Typography, usePalette} from '../Theme';
+import {
+  CommonStyles,
+  createThemedStyles,
+  getControlFrame,
+  getMaxFontScale,
+  Sizes,
+  Spacing,
+  Typography,
+  usePalette,
+} from '../Theme';
 import {countCharacters} from '../../core/contracts/text';
 import {AppText} from './AppText';
 
@@ -60,9 +69,7 @@ const useStyles = createThemedStyles(palette => ({
     fontSize: Typography.body.fontSize,
     minHeight: Sizes.controlHeight,
     padding: Spacing.sm,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    borderRadius: Sizes.controlRadius,
+    ...getControlFrame(palette),
     backgroundColor: palette.background,
     color: palette.text,
   },

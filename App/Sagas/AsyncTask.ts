@@ -17,6 +17,7 @@ export function* runAsyncTask<Result>(task: (context: TaskContext) => Promise<Re
   const controller = new AbortController();
   yield* forwardActions(actions);
   try {
+    // typed-redux-saga cannot resolve a generic promise's type.
     return (yield* call(task, {dispatch: actions.put, signal: controller.signal})) as Result;
   } finally {
     actions.close();

@@ -15,6 +15,7 @@ const MIN_SAVE_INTERVAL_MS = 500;
 export function* getVisibleDraftKey() {
   const {navigation} = yield* getDependencies();
   const route = navigation.isReady() ? navigation.getCurrentRoute() : undefined;
+  // getCurrentRoute does not type the parameters by route name.
   const {postId} = (route?.params ?? {}) as {postId?: string};
   if (route?.name === 'Compose') return getPostDraftKey(postId);
   return route?.name === 'PostDetail' && postId ? getCommentDraftKey(postId) : null;

@@ -16,6 +16,7 @@ export function* readMapData<Body>(fetchData: (backend: ScopedBackend, cacheKey?
     if (!(yield* select(selectIsOnline))) throw new BackendError('unreachable', 'The device is offline');
     const cacheKey = Date.now() < (yield* select(selectCacheBypassUntil)) ? crypto.createUuid() : undefined;
     try {
+      // typed-redux-saga cannot resolve a generic promise's type.
       return (yield* call(fetchData, backend.bindScope(GUEST_SCOPE), cacheKey)) as Body;
     } catch (error) {
       if (!isTransientError(error) || retryCount === RETRY_DELAYS_MS.length) throw error;

@@ -22,6 +22,7 @@ export const STATUS_BY_ERROR_CODE = {
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const errorResponseSchema = z.object({
+  // Object.keys widens the keys to string.
   code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]),
   message: z.string(),
 });

@@ -117,6 +117,7 @@ export function mergeChanges(changes: ParsedChange[], state: StoredState, now: n
     }
   }
 
+  // `records` holds every entity whose change was not rejected.
   const results = outcomes.map((outcome): SyncResult =>
     outcome.status === 'rejected' ? outcome : {...outcome, current: records.get(outcome.id) as SyncRecord},
   );

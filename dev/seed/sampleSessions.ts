@@ -1,5 +1,5 @@
 import {getUtcOffsetMinutes} from '../../App/Helpers/Formatting';
-import type {NewDiaryEntry} from '../../App/Models/DiaryEntry';
+import {EMPTY_DESCRIPTION, type NewDiaryEntry} from '../../App/Models/DiaryEntry';
 import type {Session} from '../../App/Models/Session';
 import {createRecorder} from '../../App/Services/Audio/Recorder';
 import {CAPTURE_SAMPLE_RATE_HZ} from '../../App/Services/AudioCaptureService';
@@ -74,11 +74,7 @@ async function insertEventEntries(storage: ScopeStorage, session: Session, event
       startedAt: session.startedAt + startSec * 1000,
       endedAt: session.startedAt + (startSec + durationSec) * 1000,
       utcOffsetMinutes: session.utcOffsetMinutes,
-      noiseType: null,
-      room: null,
-      effect: null,
-      note: '',
-      isExcluded: false,
+      ...EMPTY_DESCRIPTION,
       ...diaryEntry,
     });
   }

@@ -44,6 +44,7 @@ export const convertRecordToRow = (store: RecordStore, record: SyncRecord): Reco
   audio_remote_id: record.entityType === 'session' ? record.audioRemoteId : null,
 });
 
+// The row type does not relate `data` to `entity_type`; both were validated together when stored.
 export const convertRowToRecord = (store: RecordStore, row: RecordRow & {samples?: Buffer | null}) =>
   ({
     entityType: row.entity_type,

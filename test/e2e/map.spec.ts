@@ -3,7 +3,8 @@ import {readFileSync} from 'node:fs';
 import {computeCellId, getCellCentre} from '../../core/geo/cell';
 import {computeDistanceM} from '../../core/geo/distance';
 import {unprojectFromScreen} from '../../core/geo/viewport';
-import {sharePoint, waitForRollUps} from '../server/map/mapFixtures';
+import {sharePoint} from '../server/map/mapFixtures';
+import {waitForRollUps} from '../server/map/waitForRollUps';
 import {expect, test} from './support/fixtures';
 
 const RAW_POSITION = {lat: 41.889812, lon: -87.631234};

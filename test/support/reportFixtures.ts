@@ -1,3 +1,4 @@
+import {EMPTY_DESCRIPTION} from '../../App/Models/DiaryEntry';
 import type {LevelSeries} from '../../core/acoustics/levelSeries';
 import {createLevelAccumulator} from '../../core/acoustics/statistics';
 import {analyseReport} from '../../core/report/analyseReport';
@@ -47,11 +48,7 @@ export const createRangeEntry = (
   startedAt: session.startedAt + startSec * 1000,
   endedAt: session.startedAt + endSec * 1000,
   utcOffsetMinutes: session.utcOffsetMinutes,
-  noiseType: null,
-  room: null,
-  effect: null,
-  note: '',
-  isExcluded: false,
+  ...EMPTY_DESCRIPTION,
   createdAt: session.endedAt,
   ...fields,
 });

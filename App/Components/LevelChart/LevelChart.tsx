@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View, type GestureResponderEvent} from 'react-native';
 
-import {createThemedStyles} from '../../Theme';
+import {createThemedStyles, Sizes} from '../../Theme';
 import {LevelPlot, PLOT_MARGIN, type LevelPlotProps} from './LevelPlot';
 
 const DEFAULT_HEIGHT = 200;
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(palette => ({
     position: 'absolute',
     top: PLOT_MARGIN.top,
     bottom: PLOT_MARGIN.bottom,
-    width: 2,
+    width: Sizes.chartLineWidth,
     marginLeft: -1,
     backgroundColor: palette.link,
   },

@@ -1,14 +1,12 @@
 import {StyleSheet} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
+import {CommonStyles, createThemedStyles, getControlFrame, Sizes, Spacing, Typography} from '../../Theme';
 
 export const useStyles = createThemedStyles(palette => ({
   searchInput: {
     minHeight: Sizes.controlHeight,
     paddingHorizontal: Sizes.touchTarget,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    borderRadius: Sizes.controlRadius,
+    ...getControlFrame(palette),
     fontFamily: Typography.body.fontFamily,
     fontSize: Typography.body.fontSize,
     color: palette.text,

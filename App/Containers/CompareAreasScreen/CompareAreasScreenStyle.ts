@@ -6,7 +6,7 @@ export const useStyles = createThemedStyles(palette => ({
     flex: 1,
     alignItems: 'center',
     padding: Spacing.sm,
-    borderWidth: 1,
+    borderWidth: Sizes.borderWidth,
     borderColor: palette.link,
     borderRadius: Sizes.cardRadius,
   },

@@ -1,4 +1,4 @@
-import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../../Theme';
+import {CommonStyles, createThemedStyles, getTintedFrame, Sizes, Spacing} from '../../Theme';
 
 export const useStyles = createThemedStyles(palette => ({
   list: {flexGrow: 1, paddingHorizontal: Spacing.md, paddingBottom: Spacing.md},
@@ -11,10 +11,7 @@ export const useStyles = createThemedStyles(palette => ({
     flexGrow: 1,
     gap: Spacing.xs,
     paddingHorizontal: Spacing.xs,
-    borderWidth: 1,
-    borderColor: palette.brand,
-    borderRadius: Sizes.controlRadius,
-    backgroundColor: palette.brandTint,
+    ...getTintedFrame(palette, Sizes.controlRadius),
   },
   activeToolbarButton: {backgroundColor: palette.brand},
 }));

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../../Theme';
+import {CommonStyles, createThemedStyles, getTintedFrame, Sizes, Spacing} from '../../Theme';
 import {MapSizes} from '../../Theme/MapTheme';
 
 const ABSOLUTE_FILL = {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0} as const;
@@ -33,10 +33,7 @@ export const useStyles = createThemedStyles(palette => ({
   periods: {
     flexDirection: 'row',
     paddingVertical: Spacing.sm,
-    borderWidth: 1,
-    borderColor: palette.brand,
-    borderRadius: Sizes.cardRadius,
-    backgroundColor: palette.brandTint,
+    ...getTintedFrame(palette, Sizes.cardRadius),
   },
   period: {flex: 1, alignItems: 'center'},
 

@@ -1,6 +1,6 @@
 import {PixelRatio, StyleSheet} from 'react-native';
 
-import {CommonStyles, createThemedStyles, Sizes, Spacing, Typography} from '../../Theme';
+import {CommonStyles, createThemedStyles, getControlFrame, Sizes, Spacing, Typography} from '../../Theme';
 
 export const useStyles = createThemedStyles(palette => ({
   post: {gap: Spacing.sm},
@@ -10,9 +10,7 @@ export const useStyles = createThemedStyles(palette => ({
     ...CommonStyles.touchTarget,
     flexGrow: 1,
     padding: Spacing.xs,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    borderRadius: Sizes.controlRadius,
+    ...getControlFrame(palette),
   },
   activeReaction: {borderColor: palette.link, backgroundColor: palette.brandTint},
   comment: {paddingBottom: Spacing.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.separator},
@@ -25,9 +23,7 @@ export const useStyles = createThemedStyles(palette => ({
     maxHeight: 2.5 * Sizes.controlHeight,
     paddingHorizontal: Spacing.sm,
     paddingVertical: Spacing.sm + Spacing.xs,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    borderRadius: Sizes.controlRadius,
+    ...getControlFrame(palette),
     color: palette.text,
   },
   emptyComposerInput: {maxHeight: Sizes.controlHeight * PixelRatio.getFontScale()},

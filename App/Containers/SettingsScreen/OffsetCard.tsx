@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CommonStyles} from '../../Theme';
+import {CommonStyles, Sizes} from '../../Theme';
 import {styles} from './SettingsScreenStyle';
 import {formatOffset} from '../../Helpers/Formatting';
 import {MAX_OFFSET_DB, MIN_OFFSET_DB, OFFSET_STEP_DB} from '../../../core/contracts/sessionLimits';
@@ -31,7 +31,7 @@ export function OffsetCard({calibration, onChange}: OffsetCardProps) {
       <View style={CommonStyles.row}>
         <IconButton
           icon="minus-circle-outline"
-          size={32}
+          size={Sizes.prominentIcon}
           label={t('settings.offset.decrease')}
           isDisabled={offsetDb <= MIN_OFFSET_DB}
           onPress={() => changeOffset(offsetDb - OFFSET_STEP_DB)}
@@ -41,7 +41,7 @@ export function OffsetCard({calibration, onChange}: OffsetCardProps) {
         </AppText>
         <IconButton
           icon="plus-circle-outline"
-          size={32}
+          size={Sizes.prominentIcon}
           label={t('settings.offset.increase')}
           isDisabled={offsetDb >= MAX_OFFSET_DB}
           onPress={() => changeOffset(offsetDb + OFFSET_STEP_DB)}

@@ -25,18 +25,17 @@ function* failCandidates(error: unknown) {
   yield* put(setCandidates('failed'));
 }
 
+function* copyPreviousDetails() {
+  const [report] = yield* call(listReports, yield* getActiveStorage(), 1);
+  if (!report) return;
+  const {unitLabel, complainantName, contact, recipient, noiseSource} = report;
+  yield* put(updateReportDetails({unitLabel, complainantName, contact, recipient, noiseSource}));
+}
+
 /** Proposes the dates of the selected sessions, and the names and addresses of the previous report. */
 export function* initialiseBuilder() {
   try {
-    if (!Object.values(yield* select(selectReportDetails)).some(Boolean)) {
-      for (const {unitLabel, complainantName, contact, recipient, noiseSource} of yield* call(
-        listReports,
-        yield* getActiveStorage(),
-        1,
-      )) {
-        yield* put(updateReportDetails({unitLabel, complainantName, contact, recipient, noiseSource}));
-      }
-    }
+    if (!Object.values(yield* select(selectReportDetails)).some(Boolean)) yield* copyPreviousDetails();
     const sessions = yield* loadSelectedSessions(yield* select(selectSelectedIds));
     if (sessions.length === 0) {
       yield* put(

@@ -80,6 +80,7 @@ export function createHttpTransport(baseUrl: string): RequestSender {
         signal: controller.signal,
       });
       if (signal?.aborted) throw new BackendError('cancelled', `${method} ${path} was cancelled`);
+      // The server validates each response against the contract that `Body` comes from.
       if (!response.originalError) return decodeResponse(request, response) as Body;
       if (controller.signal.aborted) throw new BackendError('timeout', `${method} ${path} exceeded ${timeoutMs} ms`);
       throw new BackendError('unreachable', `${method} ${path} failed: ${response.originalError.message}`);

@@ -3,9 +3,9 @@ import {createHash, randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 
 import {AUDIO_PART_BYTE_LENGTH} from '../../../core/contracts/audio';
-import {waitForRollUps} from '../map/mapFixtures';
+import {createMapPointInput} from '../map/mapFixtures';
+import {waitForRollUps} from '../map/waitForRollUps';
 import {POST_INPUT} from '../support/communityFixtures';
-import {createMapPointInput} from '../support/contentFixtures';
 import {dumpTables, findTablesContaining} from '../support/databaseContents';
 import {fetchBody} from '../support/httpClient';
 import {

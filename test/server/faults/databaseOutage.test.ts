@@ -4,8 +4,8 @@ import {sql} from 'kysely';
 
 import {createDatabase} from '../../../server/database/connection';
 import {waitUntil} from '../../support/waitUntil';
+import {createMapPointInput} from '../map/mapFixtures';
 import {POST_INPUT} from '../support/communityFixtures';
-import {createMapPointInput} from '../support/contentFixtures';
 import {startDatabaseProxy} from '../support/databaseProxy';
 import {createHttpClient, fetchBody} from '../support/httpClient';
 import {createSessionChange, postSync, pullAllRecords, uploadRecordedSession} from '../support/syncFixtures';

@@ -4,8 +4,8 @@ import {z} from 'zod';
 
 import {errorResponseSchema} from '../../../core/contracts/errors';
 import {syncChangeSchema} from '../../../core/contracts/sync';
+import {createMapPointInput} from '../map/mapFixtures';
 import {POST_INPUT} from '../support/communityFixtures';
-import {createMapPointInput} from '../support/contentFixtures';
 import {fetchBody} from '../support/httpClient';
 import {deriveVariants} from '../support/invalidValues';
 import {

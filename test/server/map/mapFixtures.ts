@@ -16,10 +16,11 @@ export function createPointBody(position, fields = {}) {
   };
 }
 
+export const createMapPointInput = (cellId: string, avgLeqDb: number) =>
+  createPointBody(getCellCentre(cellId), {avgLeqDb});
+
 export const sharePoint = (account, position, fields = {}, pointId: string = randomUUID()) =>
   account.request('POST', '/map/points', {
     body: createPointBody(position, fields),
     headers: {'idempotency-key': pointId},
   });
-
-export {waitForRollUps} from './waitForRollUps';

@@ -5,7 +5,8 @@ import {sql} from 'kysely';
 import {getCellCentre} from '../../../core/geo/cell';
 import {createRandom} from '../../../dev/sound/random';
 import {createTestAccount, createTestServer} from '../support/testServer';
-import {sharePoint, waitForRollUps} from './mapFixtures';
+import {sharePoint} from './mapFixtures';
+import {waitForRollUps} from './waitForRollUps';
 
 const computeMean = values => values.reduce((sum, value) => sum + value, 0) / values.length;
 const computeEnergyMean = levels => 10 * Math.log10(computeMean(levels.map(level => 10 ** (level / 10))));

@@ -5,7 +5,8 @@ import {sql} from 'kysely';
 import {mapCellDetailSchema, mapCellsSchema} from '../../../core/contracts/map';
 import {computeCellId, getCellCentre} from '../../../core/geo/cell';
 import {createTestAccount, createTestServer} from '../support/testServer';
-import {createPointBody, sharePoint, waitForRollUps} from './mapFixtures';
+import {createPointBody, sharePoint} from './mapFixtures';
+import {waitForRollUps} from './waitForRollUps';
 
 const SEOUL = {lat: 37.56965, lon: 126.9779};
 const SEOUL_BOX = '126.97,37.56,126.99,37.58';

@@ -1,5 +1,5 @@
 import {MAX_SESSION_DURATION_SEC} from '../../../core/contracts/sessionLimits';
-import {createMapPointInput} from '../support/contentFixtures';
+import {createMapPointInput} from '../map/mapFixtures';
 import {dumpTables, findTablesContaining} from '../support/databaseContents';
 import {fetchBody} from '../support/httpClient';
 import {
