@@ -2,7 +2,7 @@ import {MAX_LEVEL_DB, MIN_LEVEL_DB} from '../acoustics/bands';
 import {clamp} from '../clamp';
 
 const MIN_AXIS_TOP_DB = 80;
-const TIME_TICK_STEPS_SEC = [1, 2, 5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200];
+const TIME_TICK_STEPS_SEC = [1, 2, 5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 14_400];
 
 export interface LevelAxis {
   topDb: number;

@@ -1,10 +1,10 @@
 import {findMaxDb, getExcludedRanges} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
+import {EVENT_MARGIN_SEC} from '../audio/segmenter';
 import {invertRanges} from '../acoustics/secondRanges';
 import {getSecondRange, hasOverlap, type Interval} from './localTime';
 import type {AnalysisRequest, Clip, ReportSession} from './reportTypes';
 
-const CLIP_MARGIN_SEC = 5;
 const MAX_CLIP_DURATION_SEC = 60;
 const MAX_CLIP_CANDIDATE_COUNT = 30;
 
@@ -24,9 +24,9 @@ export function planClip(
     const maxDb = findMaxDb(lafmax, noiseRange.startSec, noiseRange.endSec);
     if (maxDb <= (clip?.maxDb ?? 0)) continue;
     const peakSec = lafmax.indexOf(Math.round(maxDb * 10), noiseRange.startSec);
-    const latestEndSec = Math.min(range.endSec + CLIP_MARGIN_SEC, included.endSec);
+    const latestEndSec = Math.min(range.endSec + EVENT_MARGIN_SEC, included.endSec);
     const centredStartSec = Math.min(peakSec - MAX_CLIP_DURATION_SEC / 2, latestEndSec - MAX_CLIP_DURATION_SEC);
-    const startSec = Math.max(range.startSec - CLIP_MARGIN_SEC, included.startSec, centredStartSec);
+    const startSec = Math.max(range.startSec - EVENT_MARGIN_SEC, included.startSec, centredStartSec);
     clip = {
       id: `${session.id}:${peakSec}`,
       sessionId: session.id,

@@ -1,6 +1,7 @@
 import {BAND_RANGES} from '../../../core/acoustics/bands';
 import {createEventDetector} from '../../../core/acoustics/events';
 import {createMeter, type MeterSecond} from '../../../core/acoustics/meter';
+import {EVENT_MARGIN_SEC} from '../../../core/audio/segmenter';
 import type {EndReason} from '../../../core/contracts/enums';
 import {MAX_SESSION_DURATION_SEC} from '../../../core/contracts/sessionLimits';
 import {CAPTURE_SAMPLE_RATE_HZ, CAPTURE_TIMEOUT_SEC} from '../AudioCaptureService';
@@ -32,6 +33,8 @@ export function createSessionChain(options: SessionChainOptions) {
   let zeroSecondCount = 0;
   let lastEventSec: number | null = null;
   let session = beginSession();
+  // Stays open while the margin of an event can still reach back into its recording.
+  let precedingSession: typeof session | null = null;
 
   const meter = createMeter(
     {...options.fixedFields, sampleRateHz: CAPTURE_SAMPLE_RATE_HZ},
@@ -47,7 +50,15 @@ export function createSessionChain(options: SessionChainOptions) {
     return {writer, startSec: elapsedSec, endSec: elapsedSec + durationSec};
   }
 
+  function endPrecedingSession() {
+    if (!precedingSession) return;
+    const {writer} = precedingSession;
+    precedingSession = null;
+    options.onSessionEnd(() => writer.saveSession('continued'));
+  }
+
   function endSession(endReason: EndReason) {
+    endPrecedingSession();
     const {writer} = session;
     const partialSecondMaxDb = sampleCount % CAPTURE_SAMPLE_RATE_HZ > 0 ? meter.getPartialSecondMaxDb() : undefined;
     options.onSessionEnd(() => writer.saveSession(endReason, partialSecondMaxDb));
@@ -68,6 +79,7 @@ export function createSessionChain(options: SessionChainOptions) {
     if (!second.isAllZero && isEventSecond(second)) {
       lastEventSec = elapsedSec;
       session.writer.recorder?.markEventSecond(elapsedSec - session.startSec);
+      precedingSession?.writer.recorder?.markEventSecond(elapsedSec - precedingSession.startSec);
     }
     elapsedSec += 1;
     zeroSecondCount = second.isAllZero ? zeroSecondCount + 1 : 0;
@@ -91,9 +103,11 @@ export function createSessionChain(options: SessionChainOptions) {
         if (zeroSecondCount >= CAPTURE_TIMEOUT_SEC) return 'interruption';
         if (elapsedSec === totalDurationSec) return endsAt === null ? 'max_duration' : 'scheduled_end';
         if (elapsedSec === session.endSec || (isAwaitingSound() && elapsedSec > session.startSec)) {
-          endSession('continued');
+          endPrecedingSession();
+          precedingSession = session;
           session = beginSession();
         }
+        if (!eventDetector || elapsedSec - session.startSec >= EVENT_MARGIN_SEC) endPrecedingSession();
       }
       return null;
     },

@@ -101,6 +101,16 @@ it("continues an event's margin in the next session's recording", async () => {
   expect(ranges).toMatchObject([{startSec: 0, endSec: 4}]);
 });
 
+it("begins an event's margin in the previous session's recording", async () => {
+  mockTimeZone(Date.UTC(2027, 2, 28, 1));
+  const app = await startNightApp(3600, 'events');
+  await app.microphone.emitTone({levelDb: 30, durationSec: 14, chunkDurationSec: 1});
+  await app.microphone.emitTone({levelDb: 60, durationSec: 6});
+  const [session] = await endMeasurement(app);
+  const {ranges} = await findRecordedRanges(await openRecording(await app.getStorage(), session.recordingId));
+  expect(ranges).toMatchObject([{startSec: 9, endSec: 12}]);
+});
+
 it('remembers an unopened night across a restart', async () => {
   const app = await startNightApp(60);
   app.dispatch(setForeground(false));
