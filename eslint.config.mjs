@@ -48,6 +48,11 @@ const createDirectoryPattern = (...directoryNames) => ({
 const restrictImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 const OUTSIDE_APP = createDirectoryPattern('server', ...TOOLING_DIRECTORIES);
+const APP_RESTRICTIONS = [OUTSIDE_APP, NODE_MODULES, DEVICE_LIBRARIES, NATIVE_ADAPTERS];
+const STORE_ACCESS = [
+  createDirectoryPattern('Containers', 'Sagas', 'Stores'),
+  {group: ['react-redux'], message: 'Only containers and navigators connect to the store.'},
+];
 
 export default [
   {ignores: ['android', 'ios', 'dist', '.cache', 'test-results', 'playwright-report', 'vendor']},
@@ -96,8 +101,12 @@ export default [
       DEVICE_LIBRARIES,
     ),
   },
-  {files: ['App/**'], rules: restrictImports(OUTSIDE_APP, NODE_MODULES, DEVICE_LIBRARIES, NATIVE_ADAPTERS)},
-  {files: ['App/Services/Native/**'], rules: restrictImports(OUTSIDE_APP, NODE_MODULES)},
+  {files: ['App/**'], rules: restrictImports(...APP_RESTRICTIONS)},
+  {
+    files: ['App/{Components,Helpers,Models,Services,Theme}/**'],
+    rules: restrictImports(...APP_RESTRICTIONS, ...STORE_ACCESS),
+  },
+  {files: ['App/Services/Native/**'], rules: restrictImports(OUTSIDE_APP, NODE_MODULES, ...STORE_ACCESS)},
   {files: ['server/**'], rules: restrictImports(createDirectoryPattern('App', ...TOOLING_DIRECTORIES))},
   {files: ['dev/**'], ignores: ['dev/nativeEntry.ts'], rules: restrictImports(DEVICE_LIBRARIES, NATIVE_ADAPTERS)},
   {
