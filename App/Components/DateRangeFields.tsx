@@ -33,4 +33,5 @@ export function DateRangeFields<Range extends {fromDate?: string | null; toDate?
   );
 }
 
-const styles = StyleSheet.create({field: {flexGrow: 1, flexBasis: 140}});
+// The basis is the text's width, so the fields stack when a date would wrap.
+const styles = StyleSheet.create({field: {flexGrow: 1, minWidth: '45%'}});

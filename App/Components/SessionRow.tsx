@@ -74,14 +74,19 @@ export function SessionRow({session, isSelected, onPress, onLongPress}: SessionR
         <AppText variant="small" colour="secondaryText">
           {maximum}
         </AppText>
-        {statuses.map(status => (
-          <Icon
-            key={status}
-            name={STATUS_ICONS[status]}
-            size={Sizes.smallIcon}
-            colour={status === 'error' ? 'danger' : 'secondaryText'}
-          />
-        ))}
+        {statuses.length > 0 && (
+          <View style={CommonStyles.row}>
+            {' '}
+            {statuses.map(status => (
+              <Icon
+                key={status}
+                name={STATUS_ICONS[status]}
+                size={Sizes.smallIcon}
+                colour={status === 'error' ? 'danger' : 'secondaryText'}
+              />
+            ))}
+          </View>
+        )}
         {(backupStatus === 'audioUnsent' || backupStatus === 'error') && (
           <AppText variant="small" colour="secondaryText">
             {t(`sessionStatus.${backupStatus}`)}
