@@ -5,8 +5,8 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
-import {CommonStyles} from './Theme';
 import {ServicesContext} from './Helpers/ServicesContext';
+import {CommonStyles} from './Theme';
 import {i18n} from './Localization';
 import type {StackRoutes} from './Navigators/Routes';
 import type {Services} from './Services';

@@ -2,8 +2,8 @@ import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {clamp} from '../../core/clamp';
 import {Sizes, usePalette} from '../Theme';
+import {clamp} from '../../core/clamp';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {useAppSelector} from '../Stores/Hooks';
 import {selectAccountScope} from '../Stores/Runtime/Selectors';
+import type {StackRoutes} from './Routes';
 import {BlockedAuthorsScreen} from '../Containers/BlockedAuthorsScreen/BlockedAuthorsScreen';
 import {CalibrationScreen} from '../Containers/CalibrationScreen/CalibrationScreen';
 import {CommunityRulesScreen} from '../Containers/CommunityRulesScreen/CommunityRulesScreen';
@@ -18,7 +19,6 @@ import {ReportBuilderScreen} from '../Containers/ReportBuilderScreen/ReportBuild
 import {ReportPreviewScreen} from '../Containers/ReportPreviewScreen/ReportPreviewScreen';
 import {SavedReportsScreen} from '../Containers/SavedReportsScreen/SavedReportsScreen';
 import {SessionDetailScreen} from '../Containers/SessionDetailScreen/SessionDetailScreen';
-import type {StackRoutes} from './Routes';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Sizes, Typography, usePalette} from '../Theme';
+import type {TabRoutes} from './Routes';
 import {Icon, type IconName} from '../Components/Icon';
 import {CommunityScreen} from '../Containers/CommunityScreen/CommunityScreen';
 import {HistoryScreen} from '../Containers/HistoryScreen/HistoryScreen';
 import {MapScreen} from '../Containers/MapScreen/MapScreen';
 import {MeasureScreen} from '../Containers/MeasureScreen/MeasureScreen';
 import {SettingsScreen} from '../Containers/SettingsScreen/SettingsScreen';
-import type {TabRoutes} from './Routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
+import {formatGuestDataCounts} from '../AccountSection/GuestDataSummary';
 import {closeAccountDialog, requestGuestMove} from '../../Stores/Account/Actions';
 import {selectAccountState} from '../../Stores/Account/Selectors';
 import {AppText} from '../../Components/AppText';
@@ -9,7 +10,6 @@ import {Banner} from '../../Components/Banner';
 import {CentredModal} from '../../Components/CentredModal';
 import {PrimaryButton} from '../../Components/PrimaryButton';
 import {ProgressBar} from '../../Components/ProgressBar';
-import {formatGuestDataCounts} from '../AccountSection/GuestDataSummary';
 import {SignInButtons} from '../AccountSection/SignInButtons';
 
 /** Both steps share one modal, since iOS cannot present a modal while another is leaving. */

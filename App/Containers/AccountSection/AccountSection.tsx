@@ -3,6 +3,7 @@ import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import {formatDate} from '../../Helpers/Formatting';
+import {formatGuestDataCounts} from './GuestDataSummary';
 import {openAccountDialog} from '../../Stores/Account/Actions';
 import {selectAccount, selectAccountState} from '../../Stores/Account/Selectors';
 import {AppText} from '../../Components/AppText';
@@ -10,7 +11,6 @@ import {InfoCard} from '../../Components/InfoCard';
 import {InfoRow} from '../../Components/InfoRow';
 import {ListRow} from '../../Components/ListRow';
 import {SyncStatusCard} from '../SyncStatus/SyncStatusCard';
-import {formatGuestDataCounts} from './GuestDataSummary';
 import {SignInButtons} from './SignInButtons';
 
 export function AccountSection() {

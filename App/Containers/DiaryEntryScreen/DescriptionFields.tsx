@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {NewDiaryEntry} from '../../Models/DiaryEntry';
 import {CommonStyles} from '../../Theme';
 import {EFFECTS, NOISE_TYPES, ROOMS} from '../../../core/contracts/enums';
 import {MAX_NOTE_LENGTH} from '../../../core/contracts/sessionLimits';
+import type {NewDiaryEntry} from '../../Models/DiaryEntry';
 import {ChoiceChips} from '../../Components/ChoiceChips';
 import {SectionLabel} from '../../Components/SectionLabel';
 import {TextField} from '../../Components/TextField';

@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual, useDispatch} from 'react-redux';
 
-import type {NewDiaryEntry} from '../../Models/DiaryEntry';
 import {useAppSelector} from '../../Stores/Hooks';
 import {formatDateTime, formatDuration} from '../../Helpers/Formatting';
 import {joinDetails} from '../../Helpers/SessionFormatting';
+import {createFormFields, isBlank, isFormValid} from './DiaryForm';
+import type {NewDiaryEntry} from '../../Models/DiaryEntry';
 import type {StackScreenProps} from '../../Navigators/Routes';
 import {requestDiaryEntryDeletion, submitDiaryEntry} from '../../Stores/Diary/Actions';
 import {selectIsWritingDiary} from '../../Stores/Diary/Selectors';
@@ -19,7 +20,6 @@ import {PrimaryButton} from '../../Components/PrimaryButton';
 import {ScreenLayout} from '../../Components/ScreenLayout';
 import {ToggleRow} from '../../Components/ToggleRow';
 import {DescriptionFields} from './DescriptionFields';
-import {createFormFields, isBlank, isFormValid} from './DiaryForm';
 import {IntervalFields} from './IntervalFields';
 
 export function DiaryEntryScreen({navigation, route}: StackScreenProps<'DiaryEntry'>) {

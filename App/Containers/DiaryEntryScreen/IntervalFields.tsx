@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import {CommonStyles} from '../../Theme';
 import {useStyles} from './DiaryEntryScreenStyle';
 import {formatDuration} from '../../Helpers/Formatting';
+import {applyPickerValues, endsInFuture, getPickerValues, type EntryInterval} from './DiaryForm';
 import {AppText} from '../../Components/AppText';
 import {DateField} from '../../Components/DateField';
-import {applyPickerValues, endsInFuture, getPickerValues, type EntryInterval} from './DiaryForm';
 
 interface IntervalFieldsProps {
   interval: EntryInterval;

@@ -6,13 +6,13 @@ import {useDispatch} from 'react-redux';
 
 import {useAppSelector} from '../../Stores/Hooks';
 import {useStyles} from './HistoryScreenStyle';
+import type {HistoryItem} from './HistoryItems';
 import type {StackNavigation} from '../../Navigators/Routes';
 import {startSelection, toggleNight, toggleSessions} from '../../Stores/History/Actions';
 import {selectSelectedSessionIds} from '../../Stores/History/Selectors';
 import {SectionLabel} from '../../Components/SectionLabel';
 import {SelectableRow} from '../../Components/SelectableRow';
 import {SessionRow} from '../../Components/SessionRow';
-import type {HistoryItem} from './HistoryItems';
 
 /** Undefined outside selection mode. */
 function isItemSelected(item: HistoryItem, selectedIds: ReadonlySet<string> | null) {

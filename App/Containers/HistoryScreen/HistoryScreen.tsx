@@ -6,6 +6,7 @@ import {useDispatch} from 'react-redux';
 import {useBackButton} from '../../Helpers/useBackButton';
 import {useAppSelector} from '../../Stores/Hooks';
 import {useStyles} from './HistoryScreenStyle';
+import {buildHistoryItems, type HistoryItem} from './HistoryItems';
 import type {TabScreenProps} from '../../Navigators/Routes';
 import {
   endSelection,
@@ -21,7 +22,6 @@ import {ScreenLayout} from '../../Components/ScreenLayout';
 import {ErrorView, LoadingView, StatusView} from '../../Components/StatusView';
 import {isFilterActive} from './FilterPanel';
 import {HistoryHeader} from './HistoryHeader';
-import {buildHistoryItems, type HistoryItem} from './HistoryItems';
 import {HistoryRow} from './HistoryRow';
 import {SelectionFooter} from './SelectionFooter';
 
