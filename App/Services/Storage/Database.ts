@@ -11,6 +11,16 @@ export interface Database extends SqlExecutor {
   close(): Promise<void>;
 }
 
+/**
+ * Runs one statement for all `rows`, since each statement is a round trip to the database thread. `buildSql` receives
+ * their VALUES clause. SQLite accepts at most 32,766 values.
+ */
+export async function queryWithValues(executor: SqlExecutor, rows: SqlValue[][], buildSql: (values: string) => string) {
+  if (rows.length === 0) return [];
+  const placeholders = `(${rows[0].map(() => '?').join()})`;
+  return executor.query(buildSql(`VALUES ${rows.map(() => placeholders).join()}`), rows.flat());
+}
+
 /** Serialises access to one connection, so that no statement joins another flow's transaction. */
 export function createDatabase(connection: DatabaseConnection): Database {
   const executor: SqlExecutor = {

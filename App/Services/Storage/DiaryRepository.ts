@@ -101,7 +101,7 @@ export const updateDiaryEntry = (
 export const deleteDiaryEntry = (storage: ScopeStorage, id: string): Promise<void> =>
   storage.database.runTransaction(async transaction => {
     const entry = await getDiaryEntry(transaction, id);
-    if (entry) await diaryTable.deleteRecord(storage, transaction, entry);
+    if (entry) await diaryTable.deleteRecords(storage, transaction, [entry]);
   });
 
 /** Sets or clears the exclusion of an event's time range, and keeps what the user wrote about it. Idempotent. */
@@ -119,6 +119,6 @@ export const setEventExclusion = (storage: ScopeStorage, eventEntry: NewDiaryEnt
     }
     for (const entry of entries.filter(candidate => candidate.isExcluded)) {
       if (hasDescription(entry)) await updateEntryRow(storage, transaction, {...entry, isExcluded});
-      else await diaryTable.deleteRecord(storage, transaction, entry);
+      else await diaryTable.deleteRecords(storage, transaction, [entry]);
     }
   });

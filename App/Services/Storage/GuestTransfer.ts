@@ -1,6 +1,6 @@
 import type {DiaryEntry} from '../../Models/DiaryEntry';
 import type {Session} from '../../Models/Session';
-import type {SqlExecutor} from './Database';
+import {queryWithValues, type SqlExecutor} from './Database';
 import {diaryTable, listDiaryEntries, listSessionDiaryEntries} from './DiaryRepository';
 import {discardRecording, getRecording, getRecordingPath, saveRecording, type Recording} from './RecordingRepository';
 import {listReports, moveReport} from './ReportRepository';
@@ -9,7 +9,7 @@ import {deleteSessions} from './SessionDeletion';
 import {listSessions} from './SessionQueries';
 import {applySessionChanges, getEncodedSamples, saveSamples} from './SessionRepository';
 import {sessionTable} from './SessionTable';
-import {createChangeStamp} from './SyncedTable';
+import {createChangeStamp, indexById, listIds} from './SyncedTable';
 import {copyVerifiedFile} from './VerifiedFileCopy';
 
 /** Each commit rewrites most index pages, since IDs are random. A batch holds at most 18 MB of samples. */
@@ -45,39 +45,41 @@ async function copyDiaryEntries(account: ScopeStorage, transaction: SqlExecutor,
   }
 }
 
-async function copyVerifiedSamples(guest: ScopeStorage, transaction: SqlExecutor, sessionId: string) {
-  const samples = await getEncodedSamples(guest.database, sessionId);
-  if (!samples) return;
-  await saveSamples(transaction, sessionId, samples);
-  const matches = await transaction.query('SELECT 1 FROM session_samples WHERE session_id = ? AND samples = ?', [
-    sessionId,
-    samples,
-  ]);
-  if (matches.length === 0) throw new Error(`The copied samples of session ${sessionId} differ from the original`);
+async function copyVerifiedSamples(guest: ScopeStorage, transaction: SqlExecutor, sessionIds: string[]) {
+  const rows = Array.from(await getEncodedSamples(guest.database, sessionIds));
+  await saveSamples(transaction, rows);
+  const matches = await queryWithValues(
+    transaction,
+    rows,
+    values => `SELECT 1 FROM (${values}) CROSS JOIN session_samples ON session_id = column1 AND samples = column2`,
+  );
+  if (matches.length < rows.length) {
+    throw new Error(`The copied samples of ${rows.length - matches.length} sessions differ from the original`);
+  }
 }
 
 const copySessions = (guest: ScopeStorage, account: ScopeStorage, sessions: Session[], recording?: Recording) =>
   account.database.runTransaction(async transaction => {
     if (recording) await saveRecording(transaction, recording);
     const copies = await sessionTable.readRecords(transaction, 'WHERE id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(sessions.map(session => session.id)),
+      JSON.stringify(listIds(sessions)),
     ]);
+    const copyById = indexById(copies);
     const copiedIds: string[] = [];
     for (const session of sessions) {
       const {id, note, reportTag} = session;
-      const copy = copies.find(candidate => candidate.id === id);
+      const copy = copyById.get(id);
       if (copy && copy.deletedAt !== null) continue;
-      if (!copy) {
-        await sessionTable.writeRecord(transaction, {
-          ...stampCopy(account, session),
-          accountScope: account.accountScope,
-        });
-        await copyVerifiedSamples(guest, transaction, id);
-      } else if (session.updatedAt > copy.updatedAt) {
+      if (copy && session.updatedAt > copy.updatedAt) {
         await applySessionChanges(account, transaction, id, {note, reportTag});
       }
       copiedIds.push(id);
     }
+    const newCopies = sessions
+      .filter(session => !copyById.has(session.id))
+      .map(session => ({...stampCopy(account, session), accountScope: account.accountScope}));
+    await sessionTable.writeRecords(transaction, newCopies);
+    await copyVerifiedSamples(guest, transaction, listIds(newCopies));
     await copyDiaryEntries(account, transaction, await listSessionDiaryEntries(guest.database, copiedIds));
   });
 
@@ -113,10 +115,7 @@ export async function moveGuestData(
   const {sessionCount} = await countGuestData(guest);
   let movedCount = 0;
   async function deleteOriginals(sessions: Session[]) {
-    await deleteSessions(
-      guest,
-      sessions.map(session => session.id),
-    );
+    await deleteSessions(guest, listIds(sessions));
     movedCount += sessions.length;
     onProgress?.(Math.min(1, movedCount / sessionCount));
   }
@@ -136,9 +135,7 @@ export async function moveGuestData(
 
   const unmeasuredEntries = await listDiaryEntries(guest.database);
   await account.database.runTransaction(transaction => copyDiaryEntries(account, transaction, unmeasuredEntries));
-  await guest.database.runTransaction(async transaction => {
-    for (const entry of unmeasuredEntries) await diaryTable.deleteRecord(guest, transaction, entry);
-  });
+  await guest.database.runTransaction(transaction => diaryTable.deleteRecords(guest, transaction, unmeasuredEntries));
   for (const report of await listReports(guest)) await moveReport(guest, account, report);
   onProgress?.(1);
 }

@@ -10,9 +10,7 @@ async function deleteSamplesAndEntries(storage: ScopeStorage, transaction: SqlEx
   await transaction.query('DELETE FROM session_samples WHERE session_id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(sessionIds),
   ]);
-  for (const entry of await listSessionDiaryEntries(transaction, sessionIds)) {
-    await diaryTable.deleteRecord(storage, transaction, entry);
-  }
+  await diaryTable.deleteRecords(storage, transaction, await listSessionDiaryEntries(transaction, sessionIds));
 }
 
 /** Deletes the rows that belong to a session, but not the session's own row. */
@@ -36,8 +34,8 @@ export async function deleteSessions(storage: ScopeStorage, ids: readonly string
     await deleteSamplesAndEntries(storage, transaction, ids);
     for (const session of sessions) {
       if (session.recordingId) await deleteRecordingRows(transaction, session.id);
-      await sessionTable.deleteRecord(storage, transaction, session);
     }
+    await sessionTable.deleteRecords(storage, transaction, sessions);
     return sessions;
   });
   for (const session of deletedSessions) await removeSessionAudio(storage, session);

@@ -1,7 +1,7 @@
 import {decodeLevelSeries, type LevelSeries} from '../../../core/acoustics/levelSeries';
 import {sanitiseText} from '../../../core/contracts/text';
 import type {Session} from '../../Models/Session';
-import type {SqlExecutor} from './Database';
+import {queryWithValues, type SqlExecutor} from './Database';
 import type {ScopeStorage} from './ScopeStorage';
 import {sessionTable} from './SessionTable';
 import {createChangeStamp} from './SyncedTable';
@@ -21,24 +21,26 @@ export async function getSession(executor: SqlExecutor, id: string): Promise<Ses
   return session ?? null;
 }
 
-export async function getEncodedSamples(executor: SqlExecutor, sessionId: string): Promise<Uint8Array | null> {
-  const [row] = await executor.query<{samples: Uint8Array}>(
-    'SELECT samples FROM session_samples WHERE session_id = ?',
-    [sessionId],
+/** Maps session IDs to their samples. */
+export async function getEncodedSamples(executor: SqlExecutor, sessionIds: string[]): Promise<Map<string, Uint8Array>> {
+  const rows = await executor.query<{id: string; samples: Uint8Array}>(
+    'SELECT session_id AS id, samples FROM session_samples WHERE session_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(sessionIds)],
   );
-  return row?.samples ?? null;
+  return new Map(rows.map(row => [row.id, row.samples]));
 }
 
 export async function getLevelSeries(executor: SqlExecutor, sessionId: string): Promise<LevelSeries | null> {
-  const encodedSamples = await getEncodedSamples(executor, sessionId);
-  return encodedSamples && decodeLevelSeries(encodedSamples);
+  const encodedSamples = (await getEncodedSamples(executor, [sessionId])).get(sessionId);
+  return encodedSamples ? decodeLevelSeries(encodedSamples) : null;
 }
 
-export async function saveSamples(executor: SqlExecutor, sessionId: string, encodedSamples: Uint8Array) {
-  await executor.query('INSERT OR REPLACE INTO session_samples (session_id, samples) VALUES (?, ?)', [
-    sessionId,
-    encodedSamples,
-  ]);
+export async function saveSamples(executor: SqlExecutor, rows: [sessionId: string, encodedSamples: Uint8Array][]) {
+  await queryWithValues(
+    executor,
+    rows,
+    values => `INSERT OR REPLACE INTO session_samples (session_id, samples) ${values}`,
+  );
 }
 
 export async function insertSession(
@@ -58,7 +60,7 @@ export async function insertSession(
     deletedAt: null,
   };
   await sessionTable.writeRecord(transaction, session);
-  await saveSamples(transaction, session.id, encodedSamples);
+  await saveSamples(transaction, [[session.id, encodedSamples]]);
   return session;
 }
 

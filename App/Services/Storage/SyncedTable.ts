@@ -1,6 +1,6 @@
 import type {SyncState} from '../../Models/Session';
 import type {SqlValue} from '../DatabaseDriver';
-import type {SqlExecutor} from './Database';
+import {queryWithValues, type SqlExecutor} from './Database';
 import {GUEST_SCOPE, type ScopeStorage} from './ScopeStorage';
 
 /** Identifies one version of a record. */
@@ -31,6 +31,10 @@ const getColumnName = (field: string) => field.replace(/[A-Z]/g, letter => `_${l
 
 const encodeValue = (value: unknown) => (typeof value === 'boolean' ? Number(value) : (value ?? null)) as SqlValue;
 
+export const listIds = (records: {id: string}[]) => records.map(record => record.id);
+
+export const indexById = <Row extends {id: string}>(rows: Row[]) => new Map(rows.map(row => [row.id, row]));
+
 /** `updatedAt` increases even when the device clock moves backwards. */
 export const createChangeStamp = (storage: ScopeStorage, previousUpdatedAt = 0): ChangeStamp => ({
   syncState: storage.accountScope === GUEST_SCOPE ? 'local' : 'pending',
@@ -48,19 +52,21 @@ export function defineSyncedTable<Model extends {id: string; updatedAt: number}>
   const fields = [...METADATA_FIELDS, ...contentFields];
   const columns = fields.map(getColumnName);
   const selectSql = `SELECT ${fields.map((field, index) => `${columns[index]} AS ${field}`).join(', ')} FROM ${tableName}`;
-  const upsertSql = `INSERT INTO ${tableName} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-    ON CONFLICT (id) DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`).join(', ')}`;
+  const assignments = columns.map(column => `${column} = excluded.${column}`).join(', ');
 
-  /** Inserts or overwrites the whole row exactly as given. A tombstone clears every content column. */
-  async function writeRecord(executor: SqlExecutor, record: StoredRecord | Tombstone): Promise<void> {
-    await executor.query(
-      upsertSql,
-      fields.map(field => encodeValue(Reflect.get(record, field))),
+  /** Inserts or overwrites whole rows exactly as given. A tombstone clears every content column. */
+  async function writeRecords(executor: SqlExecutor, records: (StoredRecord | Tombstone)[]): Promise<void> {
+    await queryWithValues(
+      executor,
+      records.map(record => fields.map(field => encodeValue(Reflect.get(record, field)))),
+      values =>
+        `INSERT INTO ${tableName} (${columns.join(', ')}) ${values} ON CONFLICT (id) DO UPDATE SET ${assignments}`,
     );
   }
 
   return {
-    writeRecord,
+    writeRecords,
+    writeRecord: (executor: SqlExecutor, record: StoredRecord | Tombstone) => writeRecords(executor, [record]),
 
     /** `clauses` follows FROM. Unless it excludes them, tombstones are returned too, with null content. */
     async readRecords(executor: SqlExecutor, clauses: string, parameters: readonly SqlValue[] = []) {
@@ -73,13 +79,16 @@ export function defineSyncedTable<Model extends {id: string; updatedAt: number}>
     },
 
     /** The guest scope never syncs, so it needs no tombstone. */
-    async deleteRecord(storage: ScopeStorage, transaction: SqlExecutor, {id, updatedAt}: Model): Promise<void> {
+    async deleteRecords(storage: ScopeStorage, transaction: SqlExecutor, records: Model[]): Promise<void> {
       if (storage.accountScope === GUEST_SCOPE) {
-        await transaction.query(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
+        const idList = JSON.stringify(records.map(record => record.id));
+        await transaction.query(`DELETE FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`, [idList]);
         return;
       }
-      const stamp = createChangeStamp(storage, updatedAt);
-      await writeRecord(transaction, {id, ...stamp, deletedAt: stamp.updatedAt});
+      for (const {id, updatedAt} of records) {
+        const stamp = createChangeStamp(storage, updatedAt);
+        await writeRecords(transaction, [{id, ...stamp, deletedAt: stamp.updatedAt}]);
+      }
     },
   };
 }

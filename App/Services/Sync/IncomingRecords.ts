@@ -9,7 +9,7 @@ import type {ScopeStorage} from '../Storage/ScopeStorage';
 import {deleteSessionDependants, removeSessionAudio} from '../Storage/SessionDeletion';
 import {saveSamples} from '../Storage/SessionRepository';
 import {sessionTable} from '../Storage/SessionTable';
-import type {ChangeStamp} from '../Storage/SyncedTable';
+import {indexById, listIds, type ChangeStamp} from '../Storage/SyncedTable';
 import {addRemoteSessionIds, clearUploadFailures, removeRemoteSessionIds, saveSyncPosition} from './SyncRepository';
 
 const TABLE_NAMES: Record<EntityType, string> = {session: 'sessions', diaryEntry: 'diary_entries'};
@@ -19,10 +19,6 @@ const ID_LIST_CLAUSES = 'WHERE id IN (SELECT value FROM json_each(?))';
 type IncomingRecord = SyncRecord & {acknowledgedMutationId?: string};
 type IncomingSession = IncomingRecord & {entityType: 'session'};
 type IncomingDiaryEntry = IncomingRecord & {entityType: 'diaryEntry'};
-
-const listIds = (records: {id: string}[]) => records.map(record => record.id);
-
-const indexById = <Row extends {id: string}>(rows: Row[]) => new Map(rows.map(row => [row.id, row]));
 
 const getVersion = ({id, mutationId, updatedAt}: SyncRecord) =>
   ({id, mutationId, updatedAt, syncState: 'synced'}) as const;
@@ -35,35 +31,37 @@ function shouldApplyRecord(record: IncomingRecord, local: (ChangeStamp & {delete
   return local.syncState === 'synced' || record.updatedAt > local.updatedAt;
 }
 
-async function writeSession(storage: ScopeStorage, transaction: SqlExecutor, record: IncomingSession, local?: Session) {
-  if (!record.data) {
-    await deleteSessionDependants(storage, transaction, record.id);
-    return sessionTable.writeRecord(transaction, {...getVersion(record), deletedAt: record.updatedAt});
-  }
-  const {recording} = record.data;
-  await sessionTable.writeRecord(transaction, {
+function createSessionRow({accountScope}: ScopeStorage, record: IncomingSession, local?: Session) {
+  if (!record.data) return {...getVersion(record), deletedAt: record.updatedAt};
+  return {
     ...record.data,
     ...getVersion(record),
-    accountScope: storage.accountScope,
-    recordingId: recording?.id ?? null,
+    accountScope,
+    recordingId: record.data.recording?.id ?? null,
     audioRemoteId: record.audioRemoteId,
     deletedAt: null,
     lat: local?.lat ?? null,
     lon: local?.lon ?? null,
     audioLocalPath: local?.audioLocalPath ?? null,
-  });
-  if (record.samples && !local) await saveSamples(transaction, record.id, toByteArray(record.samples));
-  if (recording && !local?.recordingId) await saveRecording(transaction, {...recording, sessionId: record.id});
+  };
 }
 
 /** Returns the sessions that it deleted. */
 async function applySessions(storage: ScopeStorage, transaction: SqlExecutor, records: IncomingSession[]) {
   const idList = JSON.stringify(listIds(records));
   const localById = indexById(await sessionTable.readRecords(transaction, ID_LIST_CLAUSES, [idList]));
-  for (const record of records) {
-    const local = localById.get(record.id);
-    if (shouldApplyRecord(record, local)) await writeSession(storage, transaction, record, local);
+  const appliedRecords = records.filter(record => shouldApplyRecord(record, localById.get(record.id)));
+  const rows = appliedRecords.map(record => createSessionRow(storage, record, localById.get(record.id)));
+  await sessionTable.writeRecords(transaction, rows);
+  const newSamples: [string, Uint8Array][] = [];
+  for (const {id, data, samples} of appliedRecords) {
+    const local = localById.get(id);
+    if (!data) await deleteSessionDependants(storage, transaction, id);
+    else if (samples && !local) newSamples.push([id, toByteArray(samples)]);
+    if (data?.recording && !local?.recordingId) await saveRecording(transaction, {...data.recording, sessionId: id});
   }
+  await saveSamples(transaction, newSamples);
+
   const deletedIds = listIds(records.filter(record => !record.data));
   await addRemoteSessionIds(transaction, listIds(records.filter(record => record.data)));
   if (deletedIds.length > 0) {

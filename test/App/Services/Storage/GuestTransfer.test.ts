@@ -41,7 +41,7 @@ async function readContents(storage) {
     const {id, recordingId} = session;
     contents[id] = {
       ...omitScopeFields(session),
-      samples: encodeBytes(await getEncodedSamples(database, id)),
+      samples: encodeBytes((await getEncodedSamples(database, [id])).get(id)),
       recording: recordingId && {...(await getRecording(database, recordingId))},
       audio: recordingId && encodeBytes(await readWholeFile(fileSystem, getRecordingPath(storage, recordingId))),
     };
