@@ -32,6 +32,10 @@ const COMPRESSION_OPTIONS = {
   zlibOptions: {level: constants.Z_BEST_SPEED},
   brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
 };
+// The server has no pages, and helmet parses and sends its policy anew for each request.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: "'none'", frameAncestors: "'none'"}},
+};
 
 export async function buildServer({logStream, ...context}: ServerContext & {logStream?: LogStream}): Promise<Server> {
   const {config, database} = context;
@@ -62,7 +66,7 @@ export async function buildServer({logStream, ...context}: ServerContext & {logS
     app.server.once('close', () => clearInterval(timer));
   });
   registerValidation(app);
-  await app.register(helmet);
+  await app.register(helmet, HELMET_OPTIONS);
   await app.register(compress, COMPRESSION_OPTIONS);
   await registerRateLimits(app, config);
   await registerOpenApi(app);

@@ -9,21 +9,11 @@ import type {Database} from '../database/connection';
 /** Returns MapCells as JSON text. */
 export async function loadCellsJson(database: Database, box: BoundingBox, period: PeriodFilter): Promise<string> {
   const {tileLevel, rowRange, columnRanges} = computeTileSpan(box);
-  const [firstRow, lastRow] = rowRange;
-  // Listing the rows makes one index range per row. BETWEEN would scan those rows at every longitude.
-  const tileRows = Array.from({length: lastRow - firstRow + 1}, (_, index) => firstRow + index);
-  const source =
-    tileLevel === 0
-      ? sql`map_cells WHERE cell_row = ANY (${tileRows}::integer[])`
-      : sql`map_tiles WHERE tile_level = ${tileLevel} AND tile_row = ANY (${tileRows}::integer[])`;
   const selections = columnRanges.map(
-    ([firstColumn, lastColumn]) =>
-      sql`SELECT public_json FROM ${source} AND period = ${period} AND tile_column BETWEEN ${firstColumn} AND ${lastColumn}`,
+    columnRange => sql`read_map_view(${sql.join([tileLevel, period, ...rowRange, ...columnRange])})`,
   );
-  const {rows} = await sql<{cells: string | null}>`
-    SELECT string_agg(public_json, ',') AS cells FROM (${sql.join(selections, sql` UNION ALL `)}) AS visible
-  `.execute(database);
-  return `{"tileLevel":${tileLevel},"cells":[${rows[0].cells ?? ''}]}`;
+  const {rows} = await sql<{cells: string}>`SELECT concat_ws(',', ${sql.join(selections)}) AS cells`.execute(database);
+  return `{"tileLevel":${tileLevel},"cells":[${rows[0].cells}]}`;
 }
 
 export async function loadCellDetail(database: Database, cellId: string): Promise<MapCellDetail | null> {

@@ -1,4 +1,5 @@
 import {hash, randomUUID} from 'node:crypto';
+import {constants} from 'node:zlib';
 
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
@@ -23,8 +24,12 @@ import {addMapPoint, withdrawMapPoints} from './points';
 import {loadCellDetail, loadCellsJson} from './queries';
 import {registerTileWorker} from './worker';
 
-// For a typical view, setting up a compression stream takes longer than compressing in one call.
-export const VIEW_COMPRESSION = {syncThreshold: 192 * 1024};
+export const VIEW_COMPRESSION = {
+  // For a typical view, setting up a compression stream takes longer than compressing in one call.
+  syncThreshold: 192 * 1024,
+  // A cell resembles its neighbours, so small tables compress as well and are faster to set up.
+  zlibOptions: {level: constants.Z_BEST_SPEED, windowBits: 13, memLevel: 6},
+};
 
 /** A request with a token always revalidates, so that it sees the member's own changes. */
 function sendCacheableJson(reply: FastifyReply, json: string) {
