@@ -14,8 +14,6 @@ export interface FileSystemService {
   /** Creates the file if it is absent. The parent directory must exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** `destinationPath` must not exist. */
-  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** `destinationPath` must not exist. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. Idempotent. */
   removePath(path: string): Promise<void>;

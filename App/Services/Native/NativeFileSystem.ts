@@ -29,7 +29,6 @@ export function createNativeFileSystem(fs: typeof ReactNativeFs, base64: Base64C
 
     writeBytes: (path, bytes) => fs.writeFile(path, base64.fromByteArray(bytes), 'base64'),
     appendBytes: (path, bytes) => fs.appendFile(path, base64.fromByteArray(bytes), 'base64'),
-    moveFile: (sourcePath, destinationPath) => fs.moveFile(sourcePath, destinationPath),
     copyFile: (sourcePath, destinationPath) => fs.copyFile(sourcePath, destinationPath),
 
     async removePath(path) {

@@ -59,8 +59,6 @@ export function createBrowserStorage(): Pick<
       readBytes: (path, offset, byteLength) => runExclusively(() => fileOperations.readBytes(path, offset, byteLength)),
       writeBytes: (path, bytes) => writeInWorker(path, bytes, false),
       appendBytes: (path, bytes) => writeInWorker(path, bytes, true),
-      moveFile: (sourcePath, destinationPath) =>
-        runExclusively(() => fileOperations.moveFile(sourcePath, destinationPath)),
       copyFile: (sourcePath, destinationPath) =>
         runFileWrite(() => fileOperations.copyFile(sourcePath, destinationPath)),
       removePath: path => runExclusively(() => fileOperations.removePath(path)),

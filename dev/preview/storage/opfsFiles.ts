@@ -4,7 +4,6 @@ import type {FileSystemService} from '../../../App/Services/FileSystemService';
 declare global {
   interface FileSystemFileHandle {
     createSyncAccessHandle(): Promise<SyncAccessHandle>;
-    move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
   }
 }
 
@@ -66,10 +65,6 @@ export const fileOperations = {
   getFileSize: path => getFile(path).then(file => file.size, ignoreNotFound),
   async readBytes(path, offset, byteLength) {
     return new Uint8Array(await (await getFile(path)).slice(offset, offset + byteLength).arrayBuffer());
-  },
-  async moveFile(sourcePath, destinationPath) {
-    const {parent, name} = await resolveParent(destinationPath);
-    await (await getFileHandle(sourcePath)).move(parent, name);
   },
   async copyFile(sourcePath, destinationPath) {
     const sourceFile = await getFile(sourcePath);

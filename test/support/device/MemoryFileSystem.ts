@@ -65,11 +65,6 @@ export function createMemoryFileSystem(fileTree: ReturnType<typeof createFileTre
       faults.runRead(() => getFileBytes(path).slice(offset, offset + byteLength)),
     writeBytes: (path: string, bytes: Uint8Array) => writeChunk(path, bytes, false),
     appendBytes: (path: string, bytes: Uint8Array) => writeChunk(path, bytes, true),
-    moveFile: (sourcePath: string, destinationPath: string) =>
-      faults.runWrite(() => {
-        copyFile(sourcePath, destinationPath, 1);
-        chunksByPath.delete(sourcePath);
-      }),
     copyFile: (sourcePath: string, destinationPath: string) =>
       faults.runWrite(
         () => copyFile(sourcePath, destinationPath, 1),
