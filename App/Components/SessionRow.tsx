@@ -76,7 +76,6 @@ export function SessionRow({session, isSelected, onPress, onLongPress}: SessionR
         </AppText>
         {statuses.length > 0 && (
           <View style={CommonStyles.row}>
-            {' '}
             {statuses.map(status => (
               <Icon
                 key={status}

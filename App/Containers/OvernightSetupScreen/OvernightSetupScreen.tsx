@@ -50,7 +50,6 @@ export function OvernightSetupScreen({navigation}: StackScreenProps<'OvernightSe
       onBack={showPreviousStep}
       footer={
         <>
-          {' '}
           {violation && <Banner severity="warning" message={t(`overnight.endTime.${violation}`)} />}
           <PrimaryButton
             label={t(isLastStep ? 'overnight.start' : 'common.next')}

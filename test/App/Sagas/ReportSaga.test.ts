@@ -199,7 +199,7 @@ it('states steady daytime noise, excluded time and partial calibration on the fi
 
   const html = await exportHtml(app.sessions);
   expect(html).toContain('without calibration in 2 of the 3 measurements. The resident marked 3 s as their own noise');
-  expect(html).toMatch(/1 noise event was detected\. .* averaged 63\.0 dB\(A\) for 30 min from 5 Jan 2027, 14:00/);
+  expect(html).toMatch(/detected 1 noise event\. .* averaged 63\.0 dB\(A\) for 30 min from 5 Jan 2027, 14:00/);
   expect(html).not.toContain('Nights disturbed');
   expect(await exportHtml(app.sessions.slice(2))).toContain('Apart from the resident’s own noise, no sound rose');
 });
