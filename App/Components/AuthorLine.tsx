@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 
+import {MS_PER_MINUTE} from '../../core/units';
 import {formatDate} from '../Helpers/Formatting';
 import {getPseudonym} from '../Helpers/Pseudonym';
 import {AppText} from './AppText';
@@ -11,7 +12,7 @@ interface AuthorLineProps {
 }
 
 function formatAge(instant: number, t: TFunction): string {
-  const minuteCount = Math.floor((Date.now() - instant) / 60_000);
+  const minuteCount = Math.floor((Date.now() - instant) / MS_PER_MINUTE);
   const hourCount = Math.floor(minuteCount / 60);
   const dayCount = Math.floor(hourCount / 24);
   if (minuteCount < 1) return t('community.age.now');

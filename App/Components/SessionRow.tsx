@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {SECONDS_PER_HOUR} from '../../core/units';
 import {CommonStyles, Sizes, usePalette} from '../Theme';
 import {formatDateTime, formatDuration, formatLevel, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
 import {getBackupStatus, joinDetails} from '../Helpers/SessionFormatting';
-import {SECONDS_PER_HOUR} from '../../core/report/localTime';
 import type {Session} from '../Models/Session';
 import {AppText} from './AppText';
 import {Icon} from './Icon';

@@ -1,6 +1,6 @@
+import {BYTES_PER_MB} from '../../core/units';
 import {i18n} from '../Localization';
 
-const BYTES_PER_MB = 1_000_000;
 const MB_PER_GB = 1000;
 
 /** "12 MB" or "1.4 GB", rounded up. */

@@ -1,10 +1,9 @@
 import moment from 'moment';
 
 import {DATE_PATTERN, DATE_TIME_PATTERN} from '../../core/datePatterns';
+import {MS_PER_MINUTE, SECONDS_PER_HOUR} from '../../core/units';
 import {i18n} from '../Localization';
 import type {DateRange} from '../Models/Report';
-
-const MS_PER_MINUTE = 60_000;
 
 export const getUtcOffsetMinutes = (instant: number): number => 0 - new Date(instant).getTimezoneOffset();
 
@@ -44,7 +43,7 @@ export function formatOffset(offsetDb: number): string {
 function splitDuration(durationSec: number) {
   const totalSeconds = Math.floor(durationSec);
   return {
-    hours: Math.floor(totalSeconds / 3600),
+    hours: Math.floor(totalSeconds / SECONDS_PER_HOUR),
     minutes: Math.floor(totalSeconds / 60) % 60,
     seconds: totalSeconds % 60,
   };

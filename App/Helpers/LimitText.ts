@@ -1,9 +1,10 @@
 import type {LimitResult} from '../../core/report/limits/limitAssessor';
 import type {LimitRule} from '../../core/report/limits/limitProfiles';
+import {MS_PER_MINUTE} from '../../core/units';
 import {i18n} from '../Localization';
 import {formatTime} from './Formatting';
 
-const formatMinuteOfDay = (minuteOfDay: number) => formatTime(minuteOfDay * 60_000, 0);
+const formatMinuteOfDay = (minuteOfDay: number) => formatTime(minuteOfDay * MS_PER_MINUTE, 0);
 
 /** "Night 23:00–07:00". */
 export const describeLimitPeriod = ({name, startMinute, endMinute}: LimitRule['period']): string =>

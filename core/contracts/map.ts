@@ -2,7 +2,8 @@ import {z} from 'zod';
 
 import {MAX_LEVEL_DB, MIN_LEVEL_DB} from '../acoustics/bands';
 import {isValidCellId, type BoundingBox} from '../geo/cell';
-import {MS_PER_HOUR, PERIODS} from '../geo/periods';
+import {PERIODS} from '../geo/periods';
+import {MS_PER_HOUR} from '../units';
 import {uuidSchema} from './primitives';
 
 export const MAX_POINTS_PER_DAY = 200;

@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+import {MS_PER_MINUTE} from '../units';
 
 /** "2027-01-07T22:10:05+09:00". */
 export function formatIsoTime(instant: number, utcOffsetMinutes: number): string {

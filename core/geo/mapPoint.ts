@@ -1,6 +1,6 @@
 import type {MapPoint} from '../contracts/map';
+import {MS_PER_HOUR} from '../units';
 import {getCellCentre} from './cell';
-import {MS_PER_HOUR} from './periods';
 
 interface Measurement {
   startedAt: number;

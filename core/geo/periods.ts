@@ -1,5 +1,3 @@
-export const MS_PER_HOUR = 3_600_000;
-
 export const PERIODS = ['day', 'evening', 'night'] as const;
 export type Period = (typeof PERIODS)[number];
 

@@ -2,8 +2,9 @@ import {findMaxDb} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
 import type {LevelSeries} from '../acoustics/levelSeries';
 import {convertLevelToEnergy} from '../acoustics/statistics';
+import {SECONDS_PER_DAY, SECONDS_PER_HOUR} from '../units';
 import {computeMeanLevel, sumEnergy} from './levelSums';
-import {getLocalSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR, splitIntoBuckets} from './localTime';
+import {getLocalSeconds, splitIntoBuckets} from './localTime';
 import type {ReportSession} from './reportTypes';
 
 export interface DailyLevel {

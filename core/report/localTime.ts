@@ -1,8 +1,5 @@
 import type {SecondRange} from '../acoustics/events';
-
-export const SECONDS_PER_HOUR = 3600;
-export const SECONDS_PER_DAY = 86_400;
-const MINUTES_PER_DAY = 1440;
+import {MINUTES_PER_DAY, SECONDS_PER_DAY} from '../units';
 
 export interface SessionStart {
   /** Unix milliseconds. */

@@ -1,7 +1,8 @@
 import {BAND_RANGES} from '../acoustics/bands';
+import {MS_PER_HOUR} from '../units';
 import type {HourlyLevels} from './calendarLevels';
 import type {LimitResult} from './limits/limitAssessor';
-import {intersectWithPeriod, SECONDS_PER_HOUR, type DailyPeriod} from './localTime';
+import {intersectWithPeriod, type DailyPeriod} from './localTime';
 import type {ReportEvent} from './reportTypes';
 
 /** Covers the night of every built-in limit profile. */
@@ -54,7 +55,7 @@ export function createNightAggregator() {
     /** Call once, after the last event. */
     finishNights(hourlyLevels: HourlyLevels, limitResults: readonly LimitResult[]): NightStatistics[] {
       for (const [hourNumber, {maxDb, measuredSec}] of hourlyLevels) {
-        const hourStart = {startedAt: hourNumber * SECONDS_PER_HOUR * 1000, utcOffsetMinutes: 0};
+        const hourStart = {startedAt: hourNumber * MS_PER_HOUR, utcOffsetMinutes: 0};
         for (const {dayNumber} of intersectWithPeriod({startSec: 0, endSec: 1}, hourStart, NIGHT_PERIOD)) {
           const night = getNight(dayNumber);
           night.measuredSec += measuredSec;

@@ -1,5 +1,5 @@
 import {REACTION_TYPES} from '../../core/contracts/community';
-import {MS_PER_HOUR} from '../../core/geo/periods';
+import {MS_PER_HOUR} from '../../core/units';
 import type {Member} from '../../server/account/queries';
 import {createComment} from '../../server/community/comments';
 import {createPost} from '../../server/community/posts';

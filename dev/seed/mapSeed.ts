@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {MIN_LEVEL_DB} from '../../core/acoustics/bands';
 import {roundLevel} from '../../core/acoustics/statistics';
 import {getCellCentre, parseCellId} from '../../core/geo/cell';
-import {MS_PER_HOUR} from '../../core/geo/periods';
+import {MS_PER_HOUR} from '../../core/units';
 import {recomputeCells} from '../../server/map/cells';
 import {getLocalPeriod} from '../../server/map/localPeriod';
 import {createRandom} from '../sound/random';

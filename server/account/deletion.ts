@@ -7,7 +7,7 @@ import type {ServerContext} from '../context';
 import {unwrapSecret} from '../cryptography';
 import type {Database} from '../database/connection';
 import {deleteMapData} from '../map/accountData';
-import {lockAccount} from './queries';
+import {runAccountTransaction} from './queries';
 
 const AUDIO_PARTS_PER_STATEMENT = 256;
 
@@ -27,8 +27,7 @@ export async function deleteAccount(
   accountId: string,
   log: FastifyBaseLogger,
 ): Promise<void> {
-  const {provider, wrapped_grant} = await database.transaction().execute(async transaction => {
-    const account = await lockAccount(transaction, accountId);
+  const {provider, wrapped_grant} = await runAccountTransaction(database, accountId, async (transaction, account) => {
     // The slow step comes before the locks on posts and cells, for which other members wait.
     await deleteAudioParts(transaction, accountId);
     await deleteCommunityData(transaction, accountId);

@@ -3,15 +3,14 @@ import {sql} from 'kysely';
 import {computeSha256} from '../cryptography';
 import type {Database} from '../database/connection';
 import {ApiError} from '../errors';
-import {lockAccount} from './queries';
+import {runAccountTransaction} from './queries';
 
 const MAX_TOKENS_PER_ACCOUNT = 20;
 
 /** A token identifies a device, so it belongs to the token family that registered it last, and is deleted with it. */
 export function savePushToken(database: Database, accountId: string, familyId: string, token: string): Promise<void> {
   const owner = {account_id: accountId, family_id: familyId};
-  return database.transaction().execute(async transaction => {
-    await lockAccount(transaction, accountId);
+  return runAccountTransaction(database, accountId, async transaction => {
     await transaction
       .selectFrom('token_families')
       .select('id')

@@ -41,11 +41,18 @@ export async function loadMember(database: Database, accountId: string): Promise
 }
 
 /**
- * Serialises an account's writes with each other and with its deletion. Every writing transaction calls this first:
- * the lock order is account, posts, map cells.
+ * Runs `operation` in a transaction that first locks the account's row, which serialises the account's writes with
+ * each other and with its deletion. The lock order is account, posts, map cells.
  */
-export const lockAccount = (transaction: Database, accountId: string): Promise<AccountRow> =>
-  selectAccount(transaction, accountId).forNoKeyUpdate().executeTakeFirstOrThrow(createMissingAccountError);
+export const runAccountTransaction = <Result>(
+  database: Database,
+  accountId: string,
+  operation: (transaction: Database, account: AccountRow) => Promise<Result>,
+): Promise<Result> =>
+  database.transaction().execute(async transaction => {
+    const lockQuery = selectAccount(transaction, accountId).forNoKeyUpdate();
+    return operation(transaction, await lockQuery.executeTakeFirstOrThrow(createMissingAccountError));
+  });
 
 /** Creates the account on first sign-in, and locks its row. */
 export async function upsertAccount(

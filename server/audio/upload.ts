@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
 import {AUDIO_PART_BYTE_LENGTH, type UploadProgress} from '../../core/contracts/audio';
-import {lockAccount} from '../account/queries';
+import {runAccountTransaction} from '../account/queries';
 import type {Database} from '../database/connection';
 import {ApiError} from '../errors';
 import {allocateRevisions} from '../sync/push';
@@ -60,8 +60,7 @@ async function createUpload(transaction: Database, part: AudioPart, sessionId: s
 /** Parts must arrive in order. A repeated part writes nothing. */
 export function saveAudioPart(database: Database, part: AudioPart, quotaBytes: number): Promise<UploadProgress> {
   const {accountId, recordingId, start, bytes} = part;
-  return database.transaction().execute(async transaction => {
-    await lockAccount(transaction, accountId);
+  return runAccountTransaction(database, accountId, async transaction => {
     const {sessionId, byteLength, receivedByteLength} = await loadUploadState(transaction, part);
     if (part.byteLength !== byteLength) throw createContentRangeError(`the total length must be ${byteLength}`);
     if (start === null || start < receivedByteLength) return {receivedByteLength, byteLength};

@@ -1,6 +1,6 @@
 import type {FastifyRequest} from 'fastify';
 
-import {lockAccount, type Member} from '../account/queries';
+import {runAccountTransaction, type Member} from '../account/queries';
 import {getMember} from '../auth/guards';
 import type {Database} from '../database/connection';
 
@@ -11,8 +11,7 @@ export function runMemberTransaction<Arguments extends unknown[], Result>(
   ...operationArguments: Arguments
 ): Promise<Result> {
   const member = getMember(request);
-  return request.server.context.database.transaction().execute(async transaction => {
-    await lockAccount(transaction, member.id);
-    return operation(transaction, member, ...operationArguments);
-  });
+  return runAccountTransaction(request.server.context.database, member.id, transaction =>
+    operation(transaction, member, ...operationArguments),
+  );
 }

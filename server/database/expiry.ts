@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 
+import {MS_PER_MINUTE} from '../../core/units';
 import type {Server} from '../context';
 import type {Database} from './connection';
 
-const PURGE_INTERVAL_MS = 10 * 60_000;
+const PURGE_INTERVAL_MS = 10 * MS_PER_MINUTE;
 const EXPIRING_TABLE_NAMES = [
   'auth_nonces',
   'token_families',

@@ -15,8 +15,8 @@ import {
   mapPointSchema,
 } from '../../core/contracts/map';
 import {idParamsSchema} from '../../core/contracts/primitives';
-import {MS_PER_HOUR} from '../../core/geo/periods';
-import {lockAccount} from '../account/queries';
+import {MS_PER_HOUR} from '../../core/units';
+import {runAccountTransaction} from '../account/queries';
 import {getMember, requireMember} from '../auth/guards';
 import type {Server, ServerContext} from '../context';
 import {ApiError} from '../errors';
@@ -33,14 +33,14 @@ export const VIEW_COMPRESSION = {
 
 /** A request with a token always revalidates, so that it sees the member's own changes. */
 function sendCacheableJson(reply: FastifyReply, json: string) {
-  const {authorization, 'if-none-match': knownTags} = reply.request.headers;
+  const {authorization, 'if-none-match': cachedEntityTags} = reply.request.headers;
   const entityTag = `"${hash('sha1', json, 'base64url')}"`;
   reply.headers({
     etag: `W/${entityTag}`,
     vary: 'authorization',
     'cache-control': authorization ? 'private, no-cache' : `public, max-age=${MAP_CACHE_MAX_AGE_SEC}`,
   });
-  return knownTags?.includes(entityTag) ? reply.status(304).send() : reply.type('application/json').send(json);
+  return cachedEntityTags?.includes(entityTag) ? reply.status(304).send() : reply.type('application/json').send(json);
 }
 
 export function registerMapRoutes(app: Server, {database}: ServerContext): void {
@@ -62,10 +62,9 @@ export function registerMapRoutes(app: Server, {database}: ServerContext): void 
         throw new ApiError('invalid_input', 'body.hour: must not be more than one hour ahead');
       }
       const id = request.headers['idempotency-key'] ?? randomUUID();
-      await database.transaction().execute(async transaction => {
-        const account = await lockAccount(transaction, getMember(request).id);
-        await addMapPoint(transaction, account.id, id, request.body);
-      });
+      await runAccountTransaction(database, getMember(request).id, (transaction, account) =>
+        addMapPoint(transaction, account.id, id, request.body),
+      );
       return {id};
     },
   );
@@ -77,10 +76,9 @@ export function registerMapRoutes(app: Server, {database}: ServerContext): void 
       schema: {summary: 'Withdraw a reading', params: idParamsSchema, response: {204: z.undefined()}},
     },
     async (request, reply) => {
-      await database.transaction().execute(async transaction => {
-        const account = await lockAccount(transaction, getMember(request).id);
-        await withdrawMapPoints(transaction, account.id, [request.params.id]);
-      });
+      await runAccountTransaction(database, getMember(request).id, (transaction, account) =>
+        withdrawMapPoints(transaction, account.id, [request.params.id]),
+      );
       return reply.status(204).send();
     },
   );

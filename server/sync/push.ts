@@ -8,7 +8,7 @@ import {
   parseChanges,
   type StoredState,
 } from '../../core/sync/mergeChanges';
-import {lockAccount} from '../account/queries';
+import {runAccountTransaction} from '../account/queries';
 import type {Database} from '../database/connection';
 import {ApiError} from '../errors';
 import {withdrawMapPoints} from '../map/accountData';
@@ -116,9 +116,8 @@ export function pushChanges(
 ): Promise<{results: SyncResult[]; revision: number}> {
   const parsedChanges = parseChanges(changes);
   const validChanges = parsedChanges.filter((change): change is SyncChange => !isRejection(change));
-  return store.database.transaction().execute(async transaction => {
+  return runAccountTransaction(store.database, store.accountId, async (transaction, {revision}) => {
     const transactionStore = {...store, database: transaction};
-    const {revision} = await lockAccount(transaction, store.accountId);
     if (sender) await advanceSender(transactionStore, sender);
     const outcome = mergeChanges(parsedChanges, await loadStoredState(transactionStore, validChanges), Date.now());
     const {results, writtenRecords, newMutations, displacedMapPointIds} = outcome;

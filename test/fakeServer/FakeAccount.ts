@@ -4,8 +4,8 @@ import type {Account} from '../../core/contracts/auth';
 import type {IdentityProvider} from '../../core/contracts/enums';
 import type {MapPoint} from '../../core/contracts/map';
 import type {SyncRecord, SyncRequest, SyncResponse} from '../../core/contracts/sync';
-import {MS_PER_HOUR} from '../../core/geo/periods';
 import {mergeChanges, type Mutation, parseChanges} from '../../core/sync/mergeChanges';
+import {MS_PER_HOUR} from '../../core/units';
 import {createContentRangeError, parseContentRange} from '../../server/audio/byteRanges';
 import {ApiError} from '../../server/errors';
 

@@ -1,11 +1,11 @@
 import moment from 'moment';
 
+import {MS_PER_MINUTE} from '../../../core/units';
 import {getUtcOffsetMinutes} from '../../Helpers/Formatting';
 import {MAX_NOTE_LENGTH} from '../../../core/contracts/sessionLimits';
 import {countCharacters} from '../../../core/contracts/text';
 import {EMPTY_DESCRIPTION, hasDescription, type DiaryEntry, type NewDiaryEntry} from '../../Models/DiaryEntry';
 
-const MS_PER_MINUTE = 60_000;
 const DEFAULT_DURATION_MS = 10 * MS_PER_MINUTE;
 
 export type EntryInterval = Pick<NewDiaryEntry, 'startedAt' | 'endedAt' | 'utcOffsetMinutes'>;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
+import {MS_PER_MINUTE} from '../../../core/units';
 import {useWizardSteps} from '../../Helpers/useWizardSteps';
 import {useAppSelector} from '../../Stores/Hooks';
 import {formatDuration, formatTime} from '../../Helpers/Formatting';
@@ -36,7 +37,7 @@ export function OvernightSetupScreen({navigation}: StackScreenProps<'OvernightSe
   const now = Date.now();
   const endsAt = findNextClockTime(nightEndMinuteOfDay, now);
   const violation = validateNightEnd(endsAt, now);
-  const durationText = formatDuration(Math.round((endsAt - now) / 60_000) * 60);
+  const durationText = formatDuration(Math.round((endsAt - now) / MS_PER_MINUTE) * 60);
 
   function submitPlan() {
     dispatch(startNight({endsAt, audioMode}));

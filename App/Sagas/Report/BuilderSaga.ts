@@ -1,6 +1,6 @@
 import {call, put, select} from 'typed-redux-saga';
 
-import {SECONDS_PER_DAY} from '../../../core/report/localTime';
+import {MS_PER_DAY, MS_PER_MINUTE} from '../../../core/units';
 import {formatIsoDate} from '../../Helpers/Formatting';
 import {listReports} from '../../Services/Storage/ReportRepository';
 import {listSessions, listSessionsByIds} from '../../Services/Storage/SessionQueries';
@@ -8,7 +8,7 @@ import {removeDeletedSessions, setCandidates, setReportRange, updateReportDetail
 import {selectReportDetails, selectReportRange, selectSelectedIds} from '../../Stores/Reports/Selectors';
 import {getActiveStorage} from '../SagaContext';
 
-const DEFAULT_RANGE_MS = 30 * SECONDS_PER_DAY * 1000;
+const DEFAULT_RANGE_MS = 30 * MS_PER_DAY;
 
 /** Returns the sessions that still exist, oldest first, and deselects the others. */
 export function* loadSelectedSessions(sessionIds: string[]) {
@@ -45,8 +45,8 @@ export function* initialiseBuilder() {
     }
     let [firstLocalMs, lastLocalMs] = [Infinity, -Infinity];
     for (const {startedAt, endedAt, utcOffsetMinutes} of sessions) {
-      firstLocalMs = Math.min(firstLocalMs, startedAt + utcOffsetMinutes * 60_000);
-      lastLocalMs = Math.max(lastLocalMs, endedAt - 1 + utcOffsetMinutes * 60_000);
+      firstLocalMs = Math.min(firstLocalMs, startedAt + utcOffsetMinutes * MS_PER_MINUTE);
+      lastLocalMs = Math.max(lastLocalMs, endedAt - 1 + utcOffsetMinutes * MS_PER_MINUTE);
     }
     yield* put(setReportRange({fromDate: formatIsoDate(firstLocalMs, 0), toDate: formatIsoDate(lastLocalMs, 0)}));
   } catch (error) {

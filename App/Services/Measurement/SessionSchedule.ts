@@ -3,10 +3,11 @@ import {
   MAX_SESSION_DURATION_SEC,
   MIN_SESSION_DURATION_SEC,
 } from '../../../core/contracts/sessionLimits';
+import {MS_PER_MINUTE} from '../../../core/units';
 import {getUtcOffsetMinutes} from '../../Helpers/Formatting';
 
 /** Time zones change their offset on a quarter hour. */
-const OFFSET_CHANGE_GRID_MS = 15 * 60_000;
+const OFFSET_CHANGE_GRID_MS = 15 * MS_PER_MINUTE;
 const MIN_NIGHT_DURATION_SEC = 60;
 
 /**

@@ -1,5 +1,5 @@
 import type {DocumentText} from '../../../core/report/document/documentContext';
-import {SECONDS_PER_DAY} from '../../../core/report/localTime';
+import {MS_PER_DAY} from '../../../core/units';
 import {formatDuration, formatInstant, formatLevel, formatOffset} from '../../Helpers/Formatting';
 import {describeLimitPeriod, describeLimitStatus} from '../../Helpers/LimitText';
 import {i18n} from '../../Localization';
@@ -7,7 +7,7 @@ import {i18n} from '../../Localization';
 export const documentText: DocumentText = {
   // core/ cannot import the type of the translation keys.
   t: i18n.t as unknown as DocumentText['t'],
-  formatDay: (dayNumber, pattern) => formatInstant(dayNumber * SECONDS_PER_DAY * 1000, pattern, 0),
+  formatDay: (dayNumber, pattern) => formatInstant(dayNumber * MS_PER_DAY, pattern, 0),
   formatInstant,
   formatDuration,
   formatLevel,

@@ -1,6 +1,6 @@
 import {analyseReport} from '../../../core/report/analyseReport';
-import {SECONDS_PER_DAY} from '../../../core/report/localTime';
 import type {AnalysisRequest} from '../../../core/report/reportTypes';
+import {MS_PER_DAY} from '../../../core/units';
 import {formatIsoDate} from '../../Helpers/Formatting';
 import type {DateRange} from '../../Models/Report';
 import type {Session} from '../../Models/Session';
@@ -10,7 +10,7 @@ import {listNightSessions} from '../Storage/SessionQueries';
 import {getLevelSeries} from '../Storage/SessionRepository';
 
 /** Covers every UTC offset, and a session that runs past the last midnight. */
-const QUERY_MARGIN_MS = 2 * SECONDS_PER_DAY * 1000;
+const QUERY_MARGIN_MS = 2 * MS_PER_DAY;
 
 export class DeletedSessionError extends Error {
   override name = 'DeletedSessionError';

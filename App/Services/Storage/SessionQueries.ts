@@ -1,10 +1,10 @@
+import {MS_PER_DAY} from '../../../core/units';
 import type {Session} from '../../Models/Session';
 import type {SqlValue} from '../DatabaseDriver';
 import type {SqlExecutor} from './Database';
 import {sessionTable} from './SessionTable';
 import type {PageCursor, PageRequest} from './SyncedTable';
 
-const MS_PER_DAY = 86_400_000;
 const LOCAL_START_SQL = 'started_at + utc_offset_minutes * 60000';
 
 /** Dates are inclusive, as YYYY-MM-DD, and match the day on which a session started at its own UTC offset. */

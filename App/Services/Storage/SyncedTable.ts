@@ -74,6 +74,7 @@ export function defineSyncedTable<Model extends {id: string; updatedAt: number}>
       return rows.map(row => {
         const record = {...row};
         for (const field of booleanFields) record[field] = row[field] === 1;
+        // selectSql aliases one column to each field of the model.
         return record as unknown as StoredRecord;
       });
     },

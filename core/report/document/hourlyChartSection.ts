@@ -1,6 +1,6 @@
 import {BAND_RANGES, classifyBand} from '../../acoustics/bands';
 import {BANDS} from '../../contracts/enums';
-import {SECONDS_PER_HOUR} from '../localTime';
+import {SECONDS_PER_HOUR} from '../../units';
 import type {DocumentContext} from './documentContext';
 import {html} from './markup';
 import {HOUR_ROW_HEIGHT} from './stylesheet';
