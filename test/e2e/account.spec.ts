@@ -69,7 +69,7 @@ test('a lost phone is replaced: the session and its playable audio come back', a
   expect((await newPhone.getState()).playback).toMatchObject({status: 'playing', hasSkippedDamage: false});
 });
 
-test('acceptance check 12: account deletion', async ({app, page, server, openPhone}) => {
+test('Acceptance check 12: account deletion', async ({app, page, server, openPhone}) => {
   await app.signIn('alice');
   const [session] = await app.seedSessions([{durationSec: 6, note: 'Upstairs again', recordedSound: 'tone'}]);
   const [member, otherMember] = [await server.createMember('alice'), await server.createMember('bob')];

@@ -16,7 +16,7 @@ async function exportData(app) {
   return unzipSync(download.readBytes());
 }
 
-test('acceptance check 5: recorded audio plays, and deleting the session deletes its file', async ({app, page}) => {
+test('Acceptance check 5: recorded audio plays, and deleting the session deletes its file', async ({app, page}) => {
   await page.getByRole('switch', {name: 'Record audio'}).click();
   await app.pressButton('I understand');
   await app.pressButton('Start');

@@ -20,7 +20,7 @@ async function dismissToast(app: PreviewApp, expectedText: string) {
 const createMembers = (server, memberCount: number) =>
   Promise.all(Array.from({length: memberCount}, () => server.createMember()));
 
-test('acceptance check 10: compose prompts a guest to sign in, then continues', async ({app, page, server}) => {
+test('Acceptance check 10: compose prompts a guest to sign in, then continues', async ({app, page, server}) => {
   const title = '층간소음 😴 <b>every night</b>';
   await app.openTab('Community');
   await expect(app.getText('No posts yet')).toBeVisible();
@@ -54,7 +54,7 @@ test('acceptance check 10: compose prompts a guest to sign in, then continues', 
   await expect(app.getText('No posts yet')).toBeVisible();
 });
 
-test('acceptance check 11: five reports move a post from the feed to the queue', async ({app, page, server}) => {
+test('Acceptance check 11: five reports move a post from the feed to the queue', async ({app, page, server}) => {
   const [author, ...reporters] = await createMembers(server, 5);
   const {id: postId} = await createTestPost(author, {title: 'Miracle paint'});
   await createTestReports(reporters, {postId});

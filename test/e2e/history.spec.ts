@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
 
-test('acceptance check 9: an empty history shows "No measurements yet"', async ({app}) => {
+test('Acceptance check 9: an empty history shows "No measurements yet"', async ({app}) => {
   await app.openTab('History');
   await expect(app.getText('No measurements yet')).toBeVisible();
   await app.expectAccessible();

@@ -25,7 +25,7 @@ async function getDrawnPosition(app, marker) {
   return unprojectFromScreen({...camera, ...viewSize}, point);
 }
 
-test('acceptance check 6: with location refused, sharing is disabled and the measurement still saves', async ({
+test('Acceptance check 6: with location refused, sharing is disabled and the measurement still saves', async ({
   app,
   page,
 }) => {
@@ -43,7 +43,7 @@ test('acceptance check 6: with location refused, sharing is disabled and the mea
   expect(await app.queryDatabase('SELECT cell_id, shared FROM sessions')).toEqual([{cell_id: null, shared: 0}]);
 });
 
-test('acceptance check 7: a shared session is a marker at its cell centre, until it is withdrawn', async ({
+test('Acceptance check 7: a shared session is a marker at its cell centre, until it is withdrawn', async ({
   app,
   page,
 }) => {
