@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SECONDS_PER_HOUR} from '../../core/units';
 import {CommonStyles, Sizes, usePalette} from '../Theme';
+import {SECONDS_PER_HOUR} from '../../core/units';
 import {formatDateTime, formatDuration, formatLevel, formatLevelWithUnit, formatTime} from '../Helpers/Formatting';
 import {getBackupStatus, joinDetails} from '../Helpers/SessionFormatting';
 import type {Session} from '../Models/Session';

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {MS_PER_MINUTE} from '../../../core/units';
 import {useWizardSteps} from '../../Helpers/useWizardSteps';
 import {useAppSelector} from '../../Stores/Hooks';
+import {MS_PER_MINUTE} from '../../../core/units';
 import {formatDuration, formatTime} from '../../Helpers/Formatting';
 import type {AudioMode} from '../../Models/Measurement';
 import type {StackScreenProps} from '../../Navigators/Routes';
