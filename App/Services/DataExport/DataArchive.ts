@@ -1,3 +1,4 @@
+import {decodeLevelSeries} from '../../../core/acoustics/levelSeries';
 import {writeLevelsCsv} from '../../../core/export/levelsCsv';
 import {formatDateTime} from '../../Helpers/Formatting';
 import {i18n} from '../../Localization';
@@ -9,10 +10,13 @@ import {listDiaryEntries} from '../Storage/DiaryRepository';
 import {getRecording, sumRecordingByteLengths} from '../Storage/RecordingRepository';
 import type {ScopeStorage} from '../Storage/ScopeStorage';
 import {listSessions} from '../Storage/SessionQueries';
-import {getLevelSeries} from '../Storage/SessionRepository';
+import {getEncodedSamples} from '../Storage/SessionRepository';
+import {listIds} from '../Storage/SyncedTable';
 import {addAudioEntries, type ExportSource} from './AudioEntries';
 import {addDiaryEntries, addSessionEntries} from './RecordEntries';
 import {addReportEntries} from './ReportEntries';
+
+const SESSIONS_PER_QUERY = 20;
 
 // Estimates of archive bytes, for the free-space check and as progress weights.
 const PCM_BYTES_PER_ADPCM_BYTE = 4;
@@ -91,12 +95,19 @@ export async function writeDataArchive(request: DataArchiveRequest): Promise<num
   const omissionLines: string[] = (await addReportEntries(zip, storage)).map(report =>
     i18n.t('dataExport.omissions.report', {time: formatDateTime(report.createdAt)}),
   );
-  for (const session of sessions) {
+  let samplesById = new Map<string, Uint8Array>();
+  for (const [index, session] of sessions.entries()) {
     const {id, startedAt, utcOffsetMinutes, recordingId} = session;
-    const series = await getLevelSeries(storage.database, id);
-    if (series) {
+    if (index % SESSIONS_PER_QUERY === 0) {
+      samplesById = await getEncodedSamples(
+        storage.database,
+        listIds(sessions.slice(index, index + SESSIONS_PER_QUERY)),
+      );
+    }
+    const samples = samplesById.get(id);
+    if (samples) {
       const name = `levels/${formatFileStem(id, startedAt, utcOffsetMinutes)}.csv`;
-      await zip.addEntry(name, write => writeLevelsCsv(session, series, write));
+      await zip.addEntry(name, write => writeLevelsCsv(session, decodeLevelSeries(samples), write));
     }
     completedByteLength += estimateLevelsByteLength(session);
     reportProgress(completedByteLength);
