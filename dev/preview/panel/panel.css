@@ -117,7 +117,7 @@ section {
   display: grid;
   grid-template-columns: 100px 1fr;
   align-items: center;
-  min-height: 36px;
+  min-height: 44px;
 }
 
 .choices,
@@ -139,7 +139,7 @@ button {
   flex: 1 0 0;
   place-items: center;
   box-sizing: border-box;
-  min-height: 36px;
+  min-height: 44px;
   padding: 0 4px;
   border: 1px solid var(--separator);
   border-radius: 6px;
@@ -172,7 +172,6 @@ button:hover {
 }
 
 button {
-  min-height: 44px;
   border-color: var(--link);
   background: none;
   color: var(--link);
