@@ -2,7 +2,7 @@ import {CommonStyles, createThemedStyles, Sizes, Spacing} from '../../Theme';
 
 const BADGE_DIAMETER = Sizes.largeIcon + 2 * Spacing.md;
 
-export const useOnboardingStyles = createThemedStyles(palette => ({
+export const useStyles = createThemedStyles(palette => ({
   // Takes only the height that the text leaves free.
   illustration: {...CommonStyles.row, flexGrow: 1, justifyContent: 'center', maxHeight: 2.25 * BADGE_DIAMETER},
   badge: {

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {useOnboardingStyles} from './OnboardingScreenStyle';
+import {useStyles} from './OnboardingScreenStyle';
 import {Sizes} from '../../Theme';
 import {Icon, type IconName} from '../../Components/Icon';
 
@@ -8,7 +8,7 @@ const LEFT_BAR_HEIGHTS = [6, 10, 18, 12, 36, 72, 48, 22, 34];
 const RIGHT_BAR_HEIGHTS = [28, 56, 88, 44, 20, 30, 14, 10, 6];
 
 export function WaveformIllustration({icon}: {icon: IconName}) {
-  const styles = useOnboardingStyles();
+  const styles = useStyles();
   const renderBars = (heights: number[]) => (
     <View style={styles.waveform}>
       {heights.map((height, index) => (
