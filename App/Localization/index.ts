@@ -1,16 +1,7 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
-import account from './en/account.json';
-import audio from './en/audio.json';
-import common from './en/common.json';
-import community from './en/community.json';
-import map from './en/map.json';
-import measure from './en/measure.json';
-import report from './en/report.json';
-import sessions from './en/sessions.json';
-
-const en = {...common, ...measure, ...sessions, ...audio, ...report, ...account, ...map, ...community};
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
