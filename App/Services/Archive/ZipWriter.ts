@@ -3,7 +3,6 @@ import {Deflate, strToU8} from 'fflate';
 import type {Services} from '..';
 import {encodeRecord} from '../../../core/binaryRecord';
 import {updateCrc32} from '../../../core/export/crc32';
-import {createNumericDeflate} from '../../../core/export/numericDeflate';
 import {
   encodeCentralHeader,
   encodeDataDescriptor,
@@ -18,7 +17,6 @@ const SLICE_BYTE_LENGTH = 16 * 1024;
 /** A file write returns to the event loop. Unlike a timer, it also completes in the Android background. */
 const MAX_PROCESSING_MS_PER_FLUSH = 15;
 const INCOMPRESSIBLE_NAME_PATTERN = /\.(wav|pdf)$/;
-const NUMERIC_CSV_NAME_PATTERN = /^levels\//;
 const UNSAFE_NAME_PATTERN = /(^|\/)\.{0,2}(\/|$)|[\\:]/;
 
 type EntryChunk = Uint8Array | string;
@@ -63,14 +61,10 @@ export function createZipWriter(
     processingMs >= MAX_PROCESSING_MS_PER_FLUSH ||
     signal?.aborted;
 
-  function createCompressor(name: string): Pick<Deflate, 'push'> {
-    if (INCOMPRESSIBLE_NAME_PATTERN.test(name)) {
-      return {push: (bytes, isFinal = false) => frameStoredBlocks(bytes, isFinal).forEach(bufferBytes)};
-    }
-    return NUMERIC_CSV_NAME_PATTERN.test(name)
-      ? createNumericDeflate(bufferBytes)
+  const createCompressor = (name: string): Pick<Deflate, 'push'> =>
+    INCOMPRESSIBLE_NAME_PATTERN.test(name)
+      ? {push: (bytes, isFinal = false) => frameStoredBlocks(bytes, isFinal).forEach(bufferBytes)}
       : new Deflate({level: 1}, bufferBytes);
-  }
 
   return {
     async addEntry(name, content) {
