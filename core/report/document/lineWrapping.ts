@@ -1,10 +1,10 @@
-/** An upper bound, in em, for Roboto, Helvetica, Arial and the system fonts of other scripts. */
+/** An upper bound, in em, for Roboto, Helvetica, Arial, DejaVu Sans and the system fonts of other scripts. */
 function estimateWidth(character: string): number {
   if (character.length > 1) return 1.4;
   if (character >= '\u2190' && character <= '\u2BFF') return 1.4;
   if (character > '~' || 'mwMW@%'.includes(character)) return 1.02;
-  if (' .,:;!il'.includes(character)) return 0.3;
-  return character >= 'A' && character <= 'Z' ? 0.78 : 0.6;
+  if (' .,:;!il'.includes(character)) return 0.34;
+  return character >= 'A' && character <= 'Z' ? 0.8 : 0.64;
 }
 
 const ASCII_WIDTHS = Array.from({length: 128}, (_, code) => estimateWidth(String.fromCharCode(code)));

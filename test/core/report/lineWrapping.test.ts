@@ -16,6 +16,6 @@ describe('wrapLines', () => {
   });
 
   it('breaks at spaces and line breaks, and inside a word only when it exceeds the line', () => {
-    expect(wrapLines('abc def ghk\nabcdefghk', 4.5)).toEqual(['abc def ', 'ghk\n', 'abcdefg', 'hk']);
+    expect(wrapLines('abc def ghk\nabcdefghk', 4.6)).toEqual(['abc def ', 'ghk\n', 'abcdefg', 'hk']);
   });
 });
