@@ -1,6 +1,7 @@
 import {labelEvents, type LabelledEvent, type LabelledInterval} from './eventLabels';
 import {MIN_EVENT_GAP_SEC, scanSeries, type SecondRange} from './events';
 import type {LevelSeries} from './levelSeries';
+import {fillMutedSeconds} from './mutedSeconds';
 import {addLevelsToHistogram, type LevelHistogram} from './percentiles';
 import {invertRanges} from './secondRanges';
 
@@ -25,7 +26,8 @@ export interface TimedEvent extends LabelledEvent {
 export function createSessionEventFinder(thresholdDb: number) {
   const backgroundByEndInstant = new Map<number, number>();
   return (session: SessionInterval, series: LevelSeries, entries: readonly LabelledInterval[]): TimedEvent[] => {
-    const {events, backgroundTenths} = scanSeries(series, thresholdDb, backgroundByEndInstant.get(session.startedAt));
+    const inheritedTenths = backgroundByEndInstant.get(session.startedAt);
+    const {events, backgroundTenths} = scanSeries(fillMutedSeconds(series), thresholdDb, inheritedTenths);
     backgroundByEndInstant.set(session.endedAt, backgroundTenths);
     return labelEvents(events, series, session.startedAt, entries).map(event =>
       Object.assign(event, {
@@ -40,10 +42,11 @@ export function createSessionEventFinder(thresholdDb: number) {
 /** Adds the seconds between events, whose LA90 is the background level of a night or a report. */
 export function addBackgroundLevels(
   histogram: LevelHistogram,
-  {laeq}: LevelSeries,
+  series: LevelSeries,
   events: readonly SecondRange[],
   excludedRanges: readonly SecondRange[],
 ): void {
+  const {laeq} = fillMutedSeconds(series);
   for (const {startSec, endSec} of invertRanges([...excludedRanges, ...events], laeq.length)) {
     addLevelsToHistogram(histogram, laeq.subarray(startSec, endSec));
   }

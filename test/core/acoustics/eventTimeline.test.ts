@@ -1,4 +1,5 @@
-import {createSessionEventFinder, joinEvents} from '../../../core/acoustics/eventTimeline';
+import {addBackgroundLevels, createSessionEventFinder, joinEvents} from '../../../core/acoustics/eventTimeline';
+import {createLevelHistogram, getPercentileLevel} from '../../../core/acoustics/percentiles';
 import {synthesiseLevels} from '../../support/syntheticLevels';
 
 /** Each session lasts 600 s. Returns [start, end, maximum] of the joined events, in seconds from instant 0. */
@@ -43,4 +44,16 @@ it('counts a noise that two phones measured once', () => {
     [100, 110.5, 53],
     [300, 305, 55],
   ]);
+});
+
+it.each([0, 12])('does not take nine muted seconds from second %d as the background', startSec => {
+  const sources = [{startSec: 50, endSec: 55, levelDb: 55}];
+  const series = synthesiseLevels({durationSec: 70, backgroundDb: 35, sources});
+  for (const levels of Object.values(series)) levels.fill(200, startSec, startSec + 9);
+  const events = createSessionEventFinder(10)({id: 'session', startedAt: 0, endedAt: 70_000}, series, []);
+  expect(events).toMatchObject([{startSec: 50, endSec: 55}]);
+
+  const histogram = createLevelHistogram();
+  addBackgroundLevels(histogram, series, events, []);
+  expect(getPercentileLevel(histogram, 90)).toBe(35);
 });
