@@ -1,8 +1,8 @@
+import {buf as updateCrc32} from 'crc-32';
 import {Deflate, strToU8} from 'fflate';
 
 import type {Services} from '..';
 import {encodeRecord} from '../../../core/binaryRecord';
-import {updateCrc32} from '../../../core/export/crc32';
 import {
   encodeCentralHeader,
   encodeDataDescriptor,
@@ -85,7 +85,7 @@ export function createZipWriter(
         for (let sliceOffset = 0; sliceOffset < bytes.length; sliceOffset += SLICE_BYTE_LENGTH) {
           const slice = bytes.subarray(sliceOffset, sliceOffset + SLICE_BYTE_LENGTH);
           const startedAt = Date.now();
-          entry.crc32 = updateCrc32(entry.crc32, slice);
+          entry.crc32 = updateCrc32(slice, entry.crc32) >>> 0;
           compressor.push(slice);
           processingMs += Date.now() - startedAt;
           if (isFlushDue()) await flushBuffer();
