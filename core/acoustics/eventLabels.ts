@@ -1,6 +1,7 @@
 import type {DiaryEntryKind, Effect, NoiseType, Room} from '../contracts/enums';
 import {MIN_EVENT_GAP_SEC, type NoiseEvent, type SecondRange} from './events';
 import type {LevelSeries} from './levelSeries';
+import {getSecondRange} from './secondRanges';
 
 interface EventLabel {
   noiseType: NoiseType | null;
@@ -26,10 +27,10 @@ type EntryRange = SecondRange & {entry: LabelledInterval};
 
 /** Entries apply by time, so one written on a session also covers a second phone's simultaneous session. */
 function getEntryRanges(entries: readonly LabelledInterval[], startedAt: number, durationSec: number): EntryRange[] {
+  const session = {startedAt, endedAt: startedAt + durationSec * 1000};
   const ranges: EntryRange[] = [];
   for (const entry of entries) {
-    const startSec = Math.max(0, Math.floor((entry.startedAt - startedAt) / 1000));
-    const endSec = Math.min(durationSec, Math.ceil((entry.endedAt - startedAt) / 1000));
+    const {startSec, endSec} = getSecondRange(session, entry);
     if (entry.kind !== 'unmeasured' && startSec < endSec) ranges.push({startSec, endSec, entry});
   }
   return ranges.sort((first, second) => first.startSec - second.startSec);

@@ -1,8 +1,7 @@
 import {findMaxDb, getExcludedRanges} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
 import {EVENT_MARGIN_SEC} from '../audio/segmenter';
-import {invertRanges} from '../acoustics/secondRanges';
-import {getSecondRange, hasOverlap, type Interval} from './localTime';
+import {getSecondRange, hasOverlap, invertRanges, type Interval} from '../acoustics/secondRanges';
 import type {AnalysisRequest, Clip, ReportSession} from './reportTypes';
 
 const MAX_CLIP_DURATION_SEC = 60;

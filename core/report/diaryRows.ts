@@ -1,6 +1,6 @@
 import {findMaxDb} from '../acoustics/eventLabels';
 import type {SecondRange} from '../acoustics/events';
-import {getSecondRange, hasOverlap} from './localTime';
+import {getSecondRange, hasOverlap} from '../acoustics/secondRanges';
 import type {DiaryRow, ReportDiaryEntry, ReportEvent, ReportSession} from './reportTypes';
 
 /** Like an event, an entry takes its maximum from every session that it overlaps. */

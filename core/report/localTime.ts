@@ -7,12 +7,6 @@ export interface SessionStart {
   utcOffsetMinutes: number;
 }
 
-/** Unix milliseconds. `endedAt` is exclusive. */
-export interface Interval {
-  startedAt: number;
-  endedAt: number;
-}
-
 /** Minutes after local midnight. It crosses midnight when `endMinute` is not after `startMinute`. */
 export interface DailyPeriod {
   startMinute: number;
@@ -25,15 +19,6 @@ export const getLocalSeconds = ({startedAt, utcOffsetMinutes}: SessionStart): nu
 
 /** Days since 1970-01-01 on the local calendar. */
 export const getLocalDayNumber = (start: SessionStart): number => Math.floor(getLocalSeconds(start) / SECONDS_PER_DAY);
-
-export const hasOverlap = (first: Interval, second: Interval): boolean =>
-  first.startedAt < second.endedAt && second.startedAt < first.endedAt;
-
-/** The seconds of `session` that `interval` covers. */
-export const getSecondRange = (session: Interval, {startedAt, endedAt}: Interval): SecondRange => ({
-  startSec: Math.max(0, Math.floor((startedAt - session.startedAt) / 1000)),
-  endSec: Math.ceil((Math.min(endedAt, session.endedAt) - session.startedAt) / 1000),
-});
 
 /** Cuts `range` wherever `originSec` plus the offset is a multiple of `bucketDurationSec`. */
 export function splitIntoBuckets(range: SecondRange, originSec: number, bucketDurationSec: number) {

@@ -1,10 +1,11 @@
+import {createTaskQueue} from '../../Helpers/TaskQueue';
 import type {SaveResult} from './SessionWriter';
 
 /** Saves ended sessions in order. A failed save stays queued, with its data, for the next flush. */
 export function createSaveQueue() {
   const pendingSaves: (() => Promise<SaveResult>)[] = [];
   const results: SaveResult[] = [];
-  let lastFlush = Promise.resolve(true);
+  const enqueueTask = createTaskQueue();
 
   async function runPendingSaves() {
     try {
@@ -17,7 +18,7 @@ export function createSaveQueue() {
   }
 
   /** Resolves to whether every session is saved. */
-  const flushSaves = () => (lastFlush = lastFlush.then(runPendingSaves));
+  const flushSaves = () => enqueueTask(runPendingSaves);
 
   return {
     results,

@@ -9,7 +9,7 @@ import {deleteSessions} from './SessionDeletion';
 import {listSessions} from './SessionQueries';
 import {applySessionChanges, getEncodedSamples, saveSamples} from './SessionRepository';
 import {sessionTable} from './SessionTable';
-import {createChangeStamp, indexById, listIds} from './SyncedTable';
+import {createChangeStamp, listIds} from './SyncedTable';
 import {copyVerifiedFile} from './VerifiedFileCopy';
 
 /** Each commit rewrites most index pages, since IDs are random. A batch holds at most 18 MB of samples. */
@@ -61,10 +61,7 @@ async function copyVerifiedSamples(guest: ScopeStorage, transaction: SqlExecutor
 const copySessions = (guest: ScopeStorage, account: ScopeStorage, sessions: Session[], recording?: Recording) =>
   account.database.runTransaction(async transaction => {
     if (recording) await saveRecording(transaction, recording);
-    const copies = await sessionTable.readRecords(transaction, 'WHERE id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(listIds(sessions)),
-    ]);
-    const copyById = indexById(copies);
+    const copyById = await sessionTable.readRecordsById(transaction, listIds(sessions));
     const copiedIds: string[] = [];
     for (const session of sessions) {
       const {id, note, reportTag} = session;

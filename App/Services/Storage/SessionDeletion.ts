@@ -1,6 +1,7 @@
 import type {Session} from '../../Models/Session';
 import type {SqlExecutor} from './Database';
 import {diaryTable, listSessionDiaryEntries} from './DiaryRepository';
+import {tryRemovePath} from './FileRemoval';
 import {deleteRecordingRows, getRecordingPath} from './RecordingRepository';
 import type {ScopeStorage} from './ScopeStorage';
 import {listSessionsByIds} from './SessionQueries';
@@ -21,10 +22,7 @@ export async function deleteSessionDependants(storage: ScopeStorage, transaction
 
 /** Call after the commit. A file that remains has lost its key, and is removed as an orphan at the next launch. */
 export async function removeSessionAudio(storage: ScopeStorage, {recordingId}: Session) {
-  if (!recordingId) return;
-  await storage.fileSystem
-    .removePath(getRecordingPath(storage, recordingId))
-    .catch(error => console.warn(`Cannot remove recording ${recordingId}`, error));
+  if (recordingId) await tryRemovePath(storage.fileSystem, getRecordingPath(storage, recordingId));
 }
 
 /** Idempotent. */

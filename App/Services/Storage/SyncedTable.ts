@@ -23,6 +23,7 @@ export interface PageRequest {
   limit?: number;
 }
 
+const ID_LIST_CLAUSE = 'WHERE id IN (SELECT value FROM json_each(?))';
 const METADATA_FIELDS = ['id', 'syncState', 'mutationId', 'updatedAt', 'deletedAt'] as const;
 
 type ContentField<Model> = Exclude<keyof Model & string, (typeof METADATA_FIELDS)[number]>;
@@ -32,8 +33,6 @@ const getColumnName = (field: string) => field.replace(/[A-Z]/g, letter => `_${l
 const encodeValue = (value: unknown) => (typeof value === 'boolean' ? Number(value) : (value ?? null)) as SqlValue;
 
 export const listIds = (records: {id: string}[]) => records.map(record => record.id);
-
-export const indexById = <Row extends {id: string}>(rows: Row[]) => new Map(rows.map(row => [row.id, row]));
 
 /** `updatedAt` increases even when the device clock moves backwards. */
 export const createChangeStamp = (storage: ScopeStorage, previousUpdatedAt = 0): ChangeStamp => ({
@@ -64,26 +63,33 @@ export function defineSyncedTable<Model extends {id: string; updatedAt: number}>
     );
   }
 
+  /** `clauses` follows FROM. Unless it excludes them, tombstones are returned too, with null content. */
+  async function readRecords(executor: SqlExecutor, clauses: string, parameters: readonly SqlValue[] = []) {
+    const rows = await executor.query<Record<string, unknown>>(`${selectSql} ${clauses}`, parameters);
+    return rows.map(row => {
+      const record = {...row};
+      for (const field of booleanFields) record[field] = row[field] === 1;
+      // selectSql aliases one column to each field of the model.
+      return record as unknown as StoredRecord;
+    });
+  }
+
   return {
     writeRecords,
     writeRecord: (executor: SqlExecutor, record: StoredRecord | Tombstone) => writeRecords(executor, [record]),
 
-    /** `clauses` follows FROM. Unless it excludes them, tombstones are returned too, with null content. */
-    async readRecords(executor: SqlExecutor, clauses: string, parameters: readonly SqlValue[] = []) {
-      const rows = await executor.query<Record<string, unknown>>(`${selectSql} ${clauses}`, parameters);
-      return rows.map(row => {
-        const record = {...row};
-        for (const field of booleanFields) record[field] = row[field] === 1;
-        // selectSql aliases one column to each field of the model.
-        return record as unknown as StoredRecord;
-      });
+    readRecords,
+
+    /** Includes tombstones. */
+    async readRecordsById(executor: SqlExecutor, ids: string[]) {
+      const records = await readRecords(executor, ID_LIST_CLAUSE, [JSON.stringify(ids)]);
+      return new Map(records.map(record => [record.id, record]));
     },
 
     /** The guest scope never syncs, so it needs no tombstone. */
     async deleteRecords(storage: ScopeStorage, transaction: SqlExecutor, records: Model[]): Promise<void> {
       if (storage.accountScope === GUEST_SCOPE) {
-        const idList = JSON.stringify(records.map(record => record.id));
-        await transaction.query(`DELETE FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`, [idList]);
+        await transaction.query(`DELETE FROM ${tableName} ${ID_LIST_CLAUSE}`, [JSON.stringify(listIds(records))]);
         return;
       }
       for (const {id, updatedAt} of records) {

@@ -9,11 +9,10 @@ import type {ScopeStorage} from '../Storage/ScopeStorage';
 import {deleteSessionDependants, removeSessionAudio} from '../Storage/SessionDeletion';
 import {saveSamples} from '../Storage/SessionRepository';
 import {sessionTable} from '../Storage/SessionTable';
-import {indexById, listIds, type ChangeStamp} from '../Storage/SyncedTable';
+import {listIds, type ChangeStamp} from '../Storage/SyncedTable';
 import {addRemoteSessionIds, clearUploadFailures, removeRemoteSessionIds, saveSyncPosition} from './SyncRepository';
 
 const TABLE_NAMES: Record<EntityType, string> = {session: 'sessions', diaryEntry: 'diary_entries'};
-const ID_LIST_CLAUSES = 'WHERE id IN (SELECT value FROM json_each(?))';
 
 /** `acknowledgedMutationId` is set when the record answers a change that this device pushed. */
 type IncomingRecord = SyncRecord & {acknowledgedMutationId?: string};
@@ -48,8 +47,7 @@ function createSessionRow({accountScope}: ScopeStorage, record: IncomingSession,
 
 /** Returns the sessions that it deleted. */
 async function applySessions(storage: ScopeStorage, transaction: SqlExecutor, records: IncomingSession[]) {
-  const idList = JSON.stringify(listIds(records));
-  const localById = indexById(await sessionTable.readRecords(transaction, ID_LIST_CLAUSES, [idList]));
+  const localById = await sessionTable.readRecordsById(transaction, listIds(records));
   const appliedRecords = records.filter(record => shouldApplyRecord(record, localById.get(record.id)));
   const rows = appliedRecords.map(record => createSessionRow(storage, record, localById.get(record.id)));
   await sessionTable.writeRecords(transaction, rows);
@@ -73,8 +71,7 @@ async function applySessions(storage: ScopeStorage, transaction: SqlExecutor, re
 }
 
 async function applyDiaryEntries(transaction: SqlExecutor, records: IncomingDiaryEntry[]) {
-  const idList = JSON.stringify(listIds(records));
-  const localById = indexById(await diaryTable.readRecords(transaction, ID_LIST_CLAUSES, [idList]));
+  const localById = await diaryTable.readRecordsById(transaction, listIds(records));
   for (const record of records) {
     if (!shouldApplyRecord(record, localById.get(record.id))) continue;
     const content = record.data ? {...record.data, deletedAt: null} : {deletedAt: record.updatedAt};
